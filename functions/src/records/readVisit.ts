@@ -1,0 +1,71 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import type { DoseFacts } from '../../../src/domain/checkDose';
+import { clinicSees, consentId, periodStart, type Consent } from '../../../src/domain/consent';
+import type { HistoryEntry } from '../../../src/domain/history';
+import type { Institution } from '../../../src/domain/institution';
+import type { Recall } from '../../../src/domain/notice';
+import type { Patient } from '../../../src/domain/patient';
+import { productById } from '../../../src/domain/product';
+import type { DoseDetails } from '../../../src/domain/record';
+import { Refusal } from '../../../src/domain/refusal';
+import type { Member, Staff } from '../../../src/domain/staff';
+import { dayOf } from '../../../src/domain/timeZone';
+import { loadCatalog } from '../catalog/loadCatalog';
+import { read, readAll, readOrRefuse } from '../documents';
+import { db } from '../firebase';
+
+export type Access = 'seen' | 'consent-withdrawn' | 'outside-period';
+
+export interface Visit {
+  facts: DoseFacts;
+  access: Access;
+}
+
+/** Reads all that the rule check needs. The dose itself is left out of the history. */
+export async function readVisit(
+  transaction: Transaction,
+  institutionId: string,
+  dose: DoseDetails & { id: string; patientId: string },
+): Promise<Visit> {
+  const [[institutionDoc, patientDoc, consentDoc], history, recalls, catalog] = await Promise.all([
+    transaction.getAll(
+      db.doc(`institutions/${institutionId}`),
+      db.doc(`patients/${dose.patientId}`),
+      db.doc(`consents/${consentId(institutionId, dose.patientId)}`),
+    ),
+    transaction.get(db.collection(`patients/${dose.patientId}/history`)),
+    db.collection('recalledLots').where('productId', '==', dose.productId).get(),
+    loadCatalog(),
+  ]);
+  const consent = read<Consent>(consentDoc);
+  if (!consent) throw new Refusal('no-checkin');
+  const product = productById(catalog.products, dose.productId);
+  if (!product) throw new Refusal('unknown-product');
+
+  const institution = readOrRefuse<Institution>(institutionDoc);
+  const facts: DoseFacts = {
+    product,
+    lot: dose.lot,
+    expiry: dose.expiry,
+    date: dose.date,
+    today: dayOf(Date.now(), institution.timeZone),
+    patient: readOrRefuse<Patient>(patientDoc),
+    history: readAll<HistoryEntry>(history).filter((entry) => entry.id !== dose.id),
+    catalog,
+    recalls: readAll<Recall>(recalls),
+  };
+  return { facts, access: accessOf(consent, institution) };
+}
+
+export function accessOf(consent: Consent, institution: Institution): Access {
+  if (clinicSees(consent, periodStart(Date.now(), institution.displayPeriodDays))) return 'seen';
+  return consent.revokedAt === null ? 'outside-period' : 'consent-withdrawn';
+}
+
+/** A suspended colleague still counts: the dose may have been given before the suspension. */
+export async function requireColleagues(member: Member, staffIds: string[]): Promise<void> {
+  for (const id of new Set(staffIds.filter((staffId) => staffId !== member.id))) {
+    const colleague = read<Staff>(await db.doc(`staff/${id}`).get());
+    if (colleague?.institutionId !== member.institutionId) throw new Refusal('invalid');
+  }
+}

@@ -1,0 +1,78 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import type { RequestOf } from '../../../src/domain/api';
+import type { Checkin } from '../../../src/domain/checkin';
+import { consentId } from '../../../src/domain/consent';
+import { lotKey } from '../../../src/domain/lot';
+import type { VaccinationRecord } from '../../../src/domain/record';
+import { recordDraftSchema } from '../../../src/domain/recordSchemas';
+import { isKeepable, Refusal } from '../../../src/domain/refusal';
+import type { Member } from '../../../src/domain/staff';
+import { optionalReasonSchema } from '../../../src/domain/validation';
+import { requireMember } from '../access';
+import { callable } from '../callable';
+import { read, toDocument } from '../documents';
+import { db } from '../firebase';
+import { judgeDraft } from './judgeDraft';
+import { readVisit, requireColleagues } from './readVisit';
+import { writeRecord } from './writeRecord';
+
+const requestSchema = recordDraftSchema.shape({ keepReason: optionalReasonSchema });
+
+/** Checks a dose and stores it under the id that the phone chose. A repeat stores nothing. */
+export const saveRecord = callable<'saveRecord'>(requestSchema, async (request, caller) => {
+  const member = await requireMember(caller);
+  await requireColleagues(member, [request.staffId, request.createdBy]);
+  return db.runTransaction((transaction) => save(transaction, request, member));
+});
+
+async function save(
+  transaction: Transaction,
+  request: RequestOf<'saveRecord'>,
+  { id: uploadedBy, institutionId }: Member,
+): Promise<VaccinationRecord> {
+  const { keepReason, acknowledged, ...draft } = request;
+  const [recordDoc, checkinDoc] = await transaction.getAll(
+    db.doc(`records/${draft.id}`),
+    db.doc(`checkins/${draft.checkinId}`),
+  );
+  const checkin = read<Checkin>(checkinDoc);
+  if (checkin?.institutionId !== institutionId || checkin.patientId !== draft.patientId) {
+    throw new Refusal('no-checkin');
+  }
+  const stored = read<VaccinationRecord>(recordDoc);
+  if (stored && stored.checkinId !== checkin.id) throw new Refusal('invalid');
+  if (stored) return stored;
+
+  const visit = await readVisit(transaction, institutionId, draft);
+  const { findings, ruleVersion, refusal } = judgeDraft(visit, { ...draft, acknowledged });
+  const now = Date.now();
+  const record: VaccinationRecord = {
+    ...draft,
+    institutionId,
+    lotKey: lotKey(draft.lot),
+    findings,
+    ruleVersion,
+    kept: refusal && keepOrRefuse(refusal, keepReason),
+    status: 'active',
+    voidReason: null,
+    ehrState: 'not_sent',
+    ehrError: null,
+    revision: 0,
+    uploadedBy,
+    createdAt: now,
+    updatedAt: now,
+  };
+  writeRecord(transaction, record);
+  // A kept record never reopens access that has ended.
+  if (visit.access === 'seen') {
+    const consent = db.doc(`consents/${consentId(institutionId, draft.patientId)}`);
+    transaction.update(consent, toDocument({ lastActivityAt: now }));
+  }
+  return record;
+}
+
+function keepOrRefuse(refusal: Refusal, keepReason: string | null): VaccinationRecord['kept'] {
+  const despite = refusal.details.reason;
+  if (keepReason === null || !isKeepable(despite)) throw refusal;
+  return { reason: keepReason, despite };
+}
