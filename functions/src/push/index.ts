@@ -1,0 +1,2 @@
+export { devicePushSender } from './devicePushSender';
+export type { PushSender } from './pushSender';
