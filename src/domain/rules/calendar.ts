@@ -1,21 +1,26 @@
-import { addDays, daysBetween, type Day } from '../day';
+import { addDays, DAY_MS, daysBetween, type Day } from '../day';
 import type { Age, DayOfYear } from './ruleOptions';
 import type { RuleSet } from './ruleSet';
 import type { Span } from './scheduleFinding';
 
 type Counting = Pick<RuleSet, 'ageCounting' | 'fiscalYearStart'>;
 
-/** Adds the calendar months first, then the weeks and days. */
+/**
+ * Adds the calendar months first, then the weeks and days. A day that the month lacks rolls to the
+ * 1st of the next, where date-fns would clamp it and end an interval a day early.
+ */
 export function addSpan(day: Day, span: Span): Day {
+  const monthIndex = monthOf(day) - 1 + monthsIn(span);
+  const sameDayNumber = Date.UTC(yearOf(day), monthIndex, Number(day.slice(8)));
+  const firstOfNextMonth = Date.UTC(yearOf(day), monthIndex + 1, 1);
   const days = (span.weeks ?? 0) * 7 + (span.days ?? 0);
-  return addDays(addMonths(day, monthsIn(span)), days);
+  return toDay(new Date(Math.min(sameDayNumber, firstOfNextMonth) + days * DAY_MS));
 }
 
 /** The day on which an age is reached: the first day of a `minAge` and the last of a `maxAge`. */
 export function dayOfAge(birthDate: Day, age: Age, counting: Counting): Day {
-  const anniversary = addSpan(birthDate, age);
   const onTheEve = counting.ageCounting === 'day-before' && monthsIn(age) > 0;
-  const reached = onTheEve ? addDays(anniversary, -1) : anniversary;
+  const reached = addSpan(birthDate, onTheEve ? { ...age, days: (age.days ?? 0) - 1 } : age);
   if (!age.fiscalYear) return reached;
 
   const yearStart = counting.fiscalYearStart ?? '01-01';
@@ -35,8 +40,8 @@ export function firstAfter(day: Day, dayOfYear: DayOfYear): Day {
 /** The years, months and days that `addSpan` needs to get from one day to a later one. */
 export function spanBetween(from: Day, to: Day): Span {
   let months = (yearOf(to) - yearOf(from)) * 12 + monthOf(to) - monthOf(from);
-  if (addMonths(from, months) > to) months -= 1;
-  const days = daysBetween(addMonths(from, months), to);
+  if (addSpan(from, { months }) > to) months -= 1;
+  const days = daysBetween(addSpan(from, { months }), to);
   return { years: Math.floor(months / 12), months: months % 12, days };
 }
 
@@ -44,13 +49,10 @@ export function compareDays(a: Day, b: Day): number {
   return Number(a > b) - Number(a < b);
 }
 
-/** A day that the month lacks rolls to the 1st of the next. date-fns would clamp it, a day early. */
-function addMonths(day: Day, months: number): Day {
-  if (months === 0) return day;
-  const monthIndex = monthOf(day) - 1 + months;
-  const sameDayNumber = Date.UTC(yearOf(day), monthIndex, Number(day.slice(8)));
-  const firstOfNextMonth = Date.UTC(yearOf(day), monthIndex + 1, 1);
-  return new Date(Math.min(sameDayNumber, firstOfNextMonth)).toISOString().slice(0, 10);
+/** A forecast makes thousands of days, and `toISOString` would take most of its time. */
+function toDay(date: Date): Day {
+  const month = String(date.getUTCMonth() + 1).padStart(2, '0');
+  return `${date.getUTCFullYear()}-${month}-${String(date.getUTCDate()).padStart(2, '0')}`;
 }
 
 function monthsIn(span: Span): number {

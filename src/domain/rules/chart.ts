@@ -21,20 +21,21 @@ export interface Dose {
 }
 
 /** A patient's doses, oldest first, as one version of the rules reads them. */
-export interface Chart {
-  patient: Facts['patient'];
+export interface Chart extends Facts {
   ruleSet: RuleSet;
   doses: Dose[];
 }
 
 export function chartOn({ patient, history, catalog }: Facts, day: Day): Chart {
   const noRules: RuleSet = { version: 'none', effectiveFrom: day, rules: [] };
-  const empty: Chart = { patient, ruleSet: ruleSetOn(catalog.ruleSets, day) ?? noRules, doses: [] };
-  const doses = history.flatMap(({ productId, date }) => {
+  const ruleSet = ruleSetOn(catalog.ruleSets, day) ?? noRules;
+  const chart: Chart = { patient, history, catalog, ruleSet, doses: [] };
+  for (const { productId, date } of history) {
     const product = productById(catalog.products, productId);
-    return product ? [doseOf(empty, product, date)] : [];
-  });
-  return { ...empty, doses: doses.sort(oldestFirst) };
+    if (product) chart.doses.push(doseOf(chart, product, date));
+  }
+  chart.doses.sort(oldestFirst);
+  return chart;
 }
 
 export function withDose(chart: Chart, dose: Dose): Chart {
@@ -42,8 +43,9 @@ export function withDose(chart: Chart, dose: Dose): Chart {
 }
 
 export function doseOf(chart: Chart, product: Product, date: Day): Dose {
-  const rule = productRulesFor(chart, product).find(
-    ({ judgedAs }) => judgedAs && date >= dayAt(chart, judgedAs.minAge),
+  const rule = chart.ruleSet.productRules?.find(
+    ({ products, judgedAs }) =>
+      judgedAs && products.includes(product.id) && date >= dayAt(chart, judgedAs.minAge),
   );
   return { product, date, antigens: rule?.judgedAs?.antigens ?? product.antigen };
 }

@@ -1,6 +1,6 @@
 import type { Day } from '../day';
 import type { Product } from '../product';
-import { suggestDoseNumber, type Facts } from './chart';
+import { chartOn, suggestDoseNumber, type Facts } from './chart';
 import { isBlock } from './objection';
 import type { ScheduleFinding } from './scheduleFinding';
 import { afterWaiting, verdictOn, type Verdict } from './verdict';
@@ -17,17 +17,18 @@ interface ScheduleCheck {
 
 /** Judges one dose by the version of the rules that is in force on its date. */
 export function checkSchedule(question: Facts & { product: Product; date: Day }): ScheduleCheck {
-  const verdict = verdictOn(question, question.product, question.date);
+  const { product, date } = question;
+  const verdict = verdictOn(chartOn(question, date), product, date);
   return {
     findings: verdict.objections.map(({ finding }) => finding),
     ruleVersion: verdict.chart.ruleSet.version,
     doseNumber: suggestDoseNumber(verdict.chart, verdict.dose),
-    earliestDate: earliestDate(question, verdict),
+    earliestDate: earliestDate(verdict),
   };
 }
 
-function earliestDate(facts: Facts, verdict: Verdict): Day | null {
-  const later = afterWaiting(facts, verdict);
+function earliestDate(verdict: Verdict): Day | null {
+  const later = afterWaiting(verdict);
   if (!later || later === verdict || later.objections.some(isBlock)) return null;
   return later.dose.date;
 }

@@ -16,13 +16,17 @@ export interface Occasion {
   previous: Dose | undefined;
 }
 
+export function countedAs(doseNumber: number, { product, date, antigens }: Dose): CountedDose {
+  return { product, date, antigens, doseNumber };
+}
+
 /** The occasion of a dose outside any series: each earlier day with one of its antigens counts. */
-export function plainOccasion(chart: Chart, dose: Dose): Occasion {
-  const counted = chart.doses
-    .filter((other) => other.date < dose.date)
-    .filter((other) => other.antigens.some((antigen) => dose.antigens.includes(antigen)))
-    .filter((other, index, others) => other.date !== others[index - 1]?.date)
-    .map((other, index) => ({ ...other, doseNumber: index + 1 }));
+export function plainOccasion(
+  chart: Chart,
+  dose: Dose,
+  earlier = dosesBefore(chart, dose),
+): Occasion {
+  const counted = earlier.map((other, index) => countedAs(index + 1, other));
   return { chart, dose, counted, previous: counted[counted.length - 1] };
 }
 
@@ -59,6 +63,12 @@ export function startOf(interval: Interval, occasion: Occasion): Dose | undefine
     .filter((dose) => dose.date <= occasion.dose.date && afterProducts.includes(dose.product.id))
     .filter((dose) => dose !== occasion.dose)
     .pop();
+}
+
+function dosesBefore(chart: Chart, dose: Dose): Dose[] {
+  return chart.doses
+    .filter((other) => other.antigens.some((antigen) => dose.antigens.includes(antigen)))
+    .filter(({ date }, index, others) => date < dose.date && date !== others[index - 1]?.date);
 }
 
 function hasElapsed(interval: Interval, occasion: Occasion): boolean {

@@ -3,7 +3,8 @@ import type { DayOfYear, Series } from './ruleOptions';
 import type { Rule, RuleSet } from './ruleSet';
 
 /** One series with its rules for one antigen, in the order of their doses. */
-export interface Course extends Omit<Series, 'id'> {
+export interface Course {
+  series: Partial<Series>;
   antigen: string;
   seasonStart: DayOfYear | undefined;
   rules: Rule[];
@@ -16,7 +17,7 @@ export function coursesOf(ruleSet: RuleSet, antigen: string, day: Day): Course[]
   );
   const seasonStart = ruleSet.antigens?.find(({ id }) => id === antigen)?.seasonStart;
   return [...new Set(rules.map((rule) => rule.series))].map((seriesId) => ({
-    ...ruleSet.series?.find(({ id }) => id === seriesId),
+    series: ruleSet.series?.find(({ id }) => id === seriesId) ?? {},
     antigen,
     seasonStart,
     rules: rules

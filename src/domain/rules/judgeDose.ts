@@ -36,9 +36,9 @@ function checkAntigen(chart: Chart, dose: Dose, antigen: string): Objection[] {
 /** The dose is judged in whichever of the antigen's series the patient's doses follow best. */
 function checkAgainstEarlier(chart: Chart, dose: Dose, antigen: string): Objection[] {
   const earlier = dosesOfAntigen(chart, antigen).filter(({ date }) => date < dose.date);
-  const occasion = plainOccasion(chart, dose);
+  const occasion = plainOccasion(chart, dose, earlier);
   const [best] = coursesOf(chart.ruleSet, antigen, dose.date)
-    .filter(({ when }) => !when || holds(when, occasion))
+    .filter(({ series }) => !series.when || holds(series.when, occasion))
     .map((course) => replay(chart, course, earlier, dose))
     .sort((a, b) => bestFirst(a, b, chart));
   return best?.objections ?? [lasting({ kind: 'no-rule', severity: 'warn', antigens: [antigen] })];
@@ -55,7 +55,7 @@ function bestFirst(a: Replay, b: Replay, chart: Chart): number {
 }
 
 function startFits({ course, counted: [first] }: Replay, chart: Chart): boolean {
-  return first !== undefined && passes(course.startsWhen ?? {}, first, chart);
+  return first !== undefined && passes(course.series.startsWhen ?? {}, first, chart);
 }
 
 /** A back-dated dose must not make a later one come too soon after it, or be one too many. */

@@ -1,10 +1,9 @@
 import type { Day } from '../day';
 import { productById, type Named, type Product } from '../product';
 import { addSpan, compareDays } from './calendar';
-import { suggestDoseNumber, type Facts } from './chart';
+import { chartOn, suggestDoseNumber, type Chart, type Facts } from './chart';
 import { closingOf, openingOf } from './offerWindow';
 import type { Offer } from './ruleOptions';
-import { ruleSetOn } from './ruleSet';
 import type { Span } from './scheduleFinding';
 import { afterWaiting, verdictOn, type Verdict } from './verdict';
 
@@ -24,9 +23,10 @@ type Question = Facts & { today: Day };
 /** What can be given with no finding, soonest first. An antigen goes to its first open offer. */
 export function nextDoses(question: Question): NextDose[] {
   const horizon = addSpan(question.today, HORIZON);
+  const chart = chartOn(question, question.today);
   const rows: NextDose[] = [];
-  for (const offer of offersInForce(question)) {
-    const opening = firstOpening(question, offer);
+  for (const offer of offersOf(chart)) {
+    const opening = firstOpening(chart, offer, question.today);
     if (!opening) continue;
     const { antigens, date } = opening.dose;
     const isBegun = question.history.some(({ productId }) => offer.products.includes(productId));
@@ -38,7 +38,7 @@ export function nextDoses(question: Question): NextDose[] {
       antigens,
       doseNumber: suggestDoseNumber(opening.chart, opening.dose),
       from: date,
-      until: closingOf(question, offer, opening),
+      until: closingOf(offer, opening),
     });
   }
   return rows.sort((a, b) => compareDays(a.from, b.from));
@@ -46,14 +46,15 @@ export function nextDoses(question: Question): NextDose[] {
 
 /** From when the vaccine just given can be given again; null when no further dose is due. */
 export function nextDoseFrom(question: Question & { product: Product }): Day | null {
-  const verdict = verdictOn(question, question.product, question.today);
+  const { product, today } = question;
+  const verdict = verdictOn(chartOn(question, today), product, today);
   const row = nextDoses(question).find(({ antigens }) =>
     verdict.dose.antigens.every((antigen) => antigens.includes(antigen)),
   );
   if (row) return row.from;
 
   // A series begun past the routine age is never suggested, but it still has a next dose.
-  const later = afterWaiting(question, verdict);
+  const later = afterWaiting(verdict);
   return later && isOnlyPastRoutineAge(later) ? later.dose.date : null;
 }
 
@@ -62,19 +63,19 @@ function isOnlyPastRoutineAge({ objections: [first, ...others] }: Verdict): bool
 }
 
 /** A rule set that lists no offers offers each product, combinations first. */
-function offersInForce({ catalog, today }: Question): Offer[] {
+function offersOf({ catalog, ruleSet }: Chart): Offer[] {
   return (
-    ruleSetOn(catalog.ruleSets, today)?.offers ??
+    ruleSet.offers ??
     [...catalog.products]
       .sort((a, b) => b.antigen.length - a.antigen.length)
       .map(({ id, name, nameJa }) => ({ name, nameJa, products: [id] }))
   );
 }
 
-function firstOpening(question: Question, offer: Offer): Verdict | undefined {
+function firstOpening(chart: Chart, offer: Offer, today: Day): Verdict | undefined {
   return offer.products
-    .flatMap((id) => productById(question.catalog.products, id) ?? [])
+    .flatMap((id) => productById(chart.catalog.products, id) ?? [])
     .filter((product) => !product.withdrawn)
-    .flatMap((product) => openingOf(question, offer, product, question.today) ?? [])
+    .flatMap((product) => openingOf(chart, offer, product, today) ?? [])
     .sort((a, b) => compareDays(a.dose.date, b.dose.date))[0];
 }

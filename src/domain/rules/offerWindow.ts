@@ -1,7 +1,7 @@
 import { addDays, type Day } from '../day';
 import type { Product } from '../product';
 import { firstAfter, lastOnOrBefore } from './calendar';
-import { chartOn, dayAt, productRulesFor, type Facts } from './chart';
+import { dayAt, productRulesFor, type Chart } from './chart';
 import { holdsAny, plainOccasion } from './conditions';
 import { coursesOf } from './course';
 import { limitInDays } from './limits';
@@ -12,16 +12,15 @@ type Season = NonNullable<Offer['season']>;
 
 /** The verdict of the first day on which the offer stands and the product gives no finding. */
 export function openingOf(
-  facts: Facts,
+  chart: Chart,
   offer: Offer,
   product: Product,
   today: Day,
 ): Verdict | null {
-  const ages = chartOn({ ...facts, history: [] }, today);
-  const firstDay = offer.minAge ? dayAt(ages, offer.minAge) : today;
-  const lastDay = offer.maxAge && dayAt(ages, offer.maxAge);
+  const firstDay = offer.minAge ? dayAt(chart, offer.minAge) : today;
+  const lastDay = offer.maxAge && dayAt(chart, offer.maxAge);
   const waitFrom = (day: Day): Verdict | null =>
-    afterWaiting(facts, verdictOn(facts, product, intoSeason(day, offer.season)));
+    afterWaiting(verdictOn(chart, product, intoSeason(day, offer.season)));
 
   if (lastDay && today > lastDay) return null;
   let opening = waitFrom(firstDay > today ? firstDay : today);
@@ -35,10 +34,10 @@ export function openingOf(
 }
 
 /** The last day before the patient is too old for the dose, or the offer or its season ends. */
-export function closingOf(facts: Facts, offer: Offer, opening: Verdict): Day | null {
+export function closingOf(offer: Offer, opening: Verdict): Day | null {
   const { chart, dose } = opening;
   const isTooOldAfter = (day: Day): boolean =>
-    verdictOn(facts, dose.product, addDays(day, 1)).objections.some(
+    verdictOn(chart, dose.product, addDays(day, 1)).objections.some(
       ({ finding }) => finding.kind === 'too-old',
     );
   const ends = [
@@ -61,7 +60,8 @@ function possibleLastDays(opening: Verdict): Day[] {
 function limitsInPlay({ chart, dose }: Verdict): Limit[] {
   const courses = dose.antigens.flatMap((antigen) => coursesOf(chart.ruleSet, antigen, dose.date));
   const rules = courses.flatMap((course) => course.rules);
-  const holders = [...productRulesFor(chart, dose.product), ...courses, ...rules];
+  const series = courses.map((course) => course.series);
+  const holders = [...productRulesFor(chart, dose.product), ...series, ...rules];
   return [...rules.map(limitInDays), ...holders.flatMap(({ limits }) => limits ?? [])];
 }
 

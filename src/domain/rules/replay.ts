@@ -1,6 +1,6 @@
 import { firstAfter, lastOnOrBefore } from './calendar';
 import type { Chart, Dose } from './chart';
-import { holdsAny, passes, type CountedDose, type Occasion } from './conditions';
+import { countedAs, holdsAny, passes, type CountedDose, type Occasion } from './conditions';
 import { ruleFor, type Course } from './course';
 import { checkLimits, limitInDays } from './limits';
 import { checkLiveSpacing } from './liveSpacing';
@@ -45,9 +45,9 @@ export function replay(chart: Chart, course: Course, earlier: Dose[], dose: Dose
 }
 
 function belongsTo(course: Course, given: Dose, dose: Dose, chart: Chart): boolean {
-  const { seasonStart, counts } = course;
+  const { seasonStart, series } = course;
   if (seasonStart && given.date < lastOnOrBefore(dose.date, seasonStart)) return false;
-  return !counts || passes(counts, given, chart);
+  return !series.counts || passes(series.counts, given, chart);
 }
 
 /** Moves past the places that are skipped for this dose. */
@@ -76,7 +76,7 @@ function advance(course: Course, step: Step): Progress {
   }
   return {
     doseNumber: ruleFor(course, doseNumber)?.recurring ? doseNumber : doseNumber + 1,
-    counted: [...counted, { ...dose, doseNumber }],
+    counted: [...counted, countedAs(doseNumber, dose)],
     invalid,
     previous: dose,
   };
@@ -90,7 +90,7 @@ function checkStep(course: Course, step: Step): Objection[] {
 
   const isExtra = dosesLeft(course, step) === 0;
   const ownLimits = isExtra ? [] : (rule.limits ?? []);
-  const limits = [limitInDays(rule), ...(course.limits ?? []), ...ownLimits];
+  const limits = [limitInDays(rule), ...(course.series.limits ?? []), ...ownLimits];
   const earlier = chart.doses.filter(({ date }) => date < dose.date);
   return [
     ...(isExtra ? [seriesComplete(course, rule, step)] : []),

@@ -1,4 +1,5 @@
 import { isDay, type Day } from '../../../../src/domain/day';
+import { isGtin } from '../../../../src/domain/gs1/gtin';
 import type { Sex } from '../../../../src/domain/patient';
 import { bareCode, toAscii } from '../../../../src/domain/typedText';
 
@@ -38,8 +39,7 @@ export function asGtin(cell: string): string {
   }
   if (!/^\d{12,14}$/.test(digits)) throw new BadValue(`"${cell}" is not a GTIN of 14 digits`);
   const gtin = digits.padStart(14, '0');
-  const sum = [...gtin].reduce((total, digit, at) => total + Number(digit) * (at % 2 ? 1 : 3), 0);
-  if (sum % 10 !== 0) throw new BadValue(`"${cell}" has a wrong check digit`);
+  if (!isGtin(gtin)) throw new BadValue(`"${cell}" has a wrong check digit`);
   return gtin;
 }
 
