@@ -14,8 +14,8 @@ import { BadValue } from './cells';
 export function value<T extends NonNullable<unknown>>(
   as: (text: string) => T,
 ): MixedSchema<T | undefined> {
-  const read = (raw: unknown): T | BadValue | undefined => {
-    if (raw === null || raw === undefined) return undefined;
+  const read = (raw: unknown): T | BadValue | null => {
+    if (raw === null) return null;
     if (typeof raw !== 'string') return new BadValue('must be a single value');
     try {
       return as(raw.trim());
@@ -32,7 +32,7 @@ export function value<T extends NonNullable<unknown>>(
 }
 
 export function listOf<T>(item: ISchema<T>): ArraySchema<T[] | undefined, AnyObject> {
-  return array(item).typeError('must be a list').nonNullable('is empty').min(1, 'is empty');
+  return array<AnyObject, T>(item).typeError('must be a list').min(1, 'is empty');
 }
 
 type Fields<Shape extends ObjectShape> = ReturnType<typeof object<AnyObject, Shape>>;

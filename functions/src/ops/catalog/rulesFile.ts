@@ -60,9 +60,11 @@ function parse(path: string): RulesFile {
     // The YAML library reports an alias that has no anchor, or too many aliases, this way.
     if (error instanceof ReferenceError) throw fileError(path, [error.message]);
     if (!(error instanceof ValidationError)) throw error;
-    const describe = ({ path: field = '', message }: ValidationError): string =>
-      `${at(offsetOf(field, document))}: ${field || 'the file'} ${message}`;
-    throw fileError(path, error.inner.map(describe));
+    const faults = error.inner.map(({ path: field = '', type, message }) => {
+      const fault = type === 'nullable' ? 'is empty' : message;
+      return `${at(offsetOf(field, document))}: ${field || 'the file'} ${fault}`;
+    });
+    throw fileError(path, faults);
   }
 }
 
