@@ -43,7 +43,7 @@ const GROUP_NAMES: Record<string, string> = {
   VAR: 'Varicella',
 };
 
-export interface CdcDose {
+interface CdcDose {
   caseId: string;
   index: number;
   /** The antigens of the vaccine group that the case tests. */

@@ -42,6 +42,8 @@ test.each([
   ],
   ['GTINs without their leading zero', CLEAN.replaceAll(',0498', ',498')],
   ['dates with slashes', CLEAN.replace(/-0(\d)-0/g, '/$1/')],
+  ['dates day first', CLEAN.replace('2026-05-05', '15.4.2026').replace('2026-08-09', '9.8.2026')],
+  ['dates month first', CLEAN.replace('2026-05-05', '4/15/2026').replace('2026-08-09', '8/9/2026')],
   ['full-width digits', CLEAN.replaceAll('2', '２')],
 ])('a file with %s reads like a clean one', (_form, content) => {
   expect(judge(content)).toEqual([{ isRight: true, line: VERDICT }]);

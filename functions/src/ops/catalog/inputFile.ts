@@ -12,7 +12,7 @@ export function readText(path: string): string {
   }
   const bytes = readFileSync(path);
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes).replace(/\r\n?/g, '\n');
   } catch {
     throw new OpsError(`${path}: the file is not UTF-8. Save it as UTF-8 ("CSV UTF-8" in Excel).`);
   }

@@ -1,12 +1,13 @@
 import Papa from 'papaparse';
 import { bareCode } from '../../../../src/domain/typedText';
 import { BadValue } from './cells';
+import { yearFirstFor } from './dateOrder';
 import { fileError, readText, refuseFile } from './inputFile';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 
 /** Reads one cell of a row. A `BadValue` from `as` is reported with the line and the column. */
-export type Cell<Column extends string> = <T>(column: Column, as: (cell: string) => T) => T;
+type Cell<Column extends string> = <T>(column: Column, as: (cell: string) => T) => T;
 
 interface Row {
   line: number;
@@ -30,9 +31,10 @@ export function readTable<Column extends string, Item>(
     .map((column) => `line ${header.line}: two columns are called ${column}`);
   if (body.length === 0) problems.push('there are no rows under the header');
 
+  const yearFirst = yearFirstFor(body.flatMap(({ cells }) => cells));
   const items = body.flatMap((row) => {
     try {
-      return [toItem(cellsOf(row, headings))];
+      return [toItem(cellsOf({ ...row, cells: row.cells.map(yearFirst) }, headings))];
     } catch (error) {
       if (!(error instanceof BadValue)) throw error;
       problems.push(`line ${row.line}: ${error.message}`);
@@ -59,7 +61,7 @@ function cellsOf({ cells, hasOpenQuote }: Row, headings: string[]): Cell<string>
 
 /** The separator is the one under which some row names every column. That row is the header. */
 function findTable(path: string, columns: readonly string[]): { header: Row; body: Row[] } {
-  const text = readText(path).replace(/\r\n?/g, '\n');
+  const text = readText(path);
   let fewestMissing = columns;
   for (const delimiter of DELIMITERS) {
     const rows = rowsOf(text, delimiter);
