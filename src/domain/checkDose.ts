@@ -8,12 +8,6 @@ import { productById, type Product } from './product';
 import { checkSchedule } from './rules/checkSchedule';
 import type { Catalog } from './rules/ruleSet';
 
-/** A patient's profile with every dose that is known of them. */
-export interface Chart {
-  patient: Patient;
-  history: HistoryEntry[];
-}
-
 export interface DoseFacts {
   product: Product;
   lot: string;

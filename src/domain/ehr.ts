@@ -38,6 +38,7 @@ const FAILURE_TEXTS = {
   redirected: 'The EHR answered with a redirect',
   'key-missing': 'No key is stored for this EHR address',
   'not-confirmed': 'The EHR did not confirm that it stored the record',
+  unlinked: 'No EHR is linked',
   interrupted: 'The transfer was interrupted',
   status: 'The EHR answered with status',
 } as const;

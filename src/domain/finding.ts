@@ -20,6 +20,11 @@ export function findingKey(finding: Finding): string {
   return facts.sort().join(' ');
 }
 
+/** True of findings that say nothing about the patient or their history. */
+export function concernsPack({ kind }: Finding): boolean {
+  return kind === 'expired' || kind === 'recalled' || kind === 'begins-with-recalled';
+}
+
 export function hasBlock(findings: Finding[]): boolean {
   return findings.some((finding) => finding.severity === 'block');
 }

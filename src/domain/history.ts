@@ -25,6 +25,11 @@ export function countedDoses(history: HistoryEntry[]): HistoryEntry[] {
   return history.filter((entry) => entry.setAside === null);
 }
 
+/** A dose's source as one clinic sees it, with its own records told from other clinics'. */
+export function sourceFor(entry: HistoryEntry, institutionId: string): DoseSource | 'ours' {
+  return entry.source === 'clinic' && entry.institutionId === institutionId ? 'ours' : entry.source;
+}
+
 /** What the patient and other clinics learn of a record: none of its reasons or errors. */
 export function recordEntry(
   record: EarlierDose & { doseNumber: number; lot: string },

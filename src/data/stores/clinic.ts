@@ -1,0 +1,131 @@
+import type { StoreApi } from 'zustand/vanilla';
+import { recordEntry } from '../../domain/history';
+import type { Institution } from '../../domain/institution';
+import type { NoticeDelivery, Recall } from '../../domain/notice';
+import type { Product } from '../../domain/product';
+import type { VaccinationRecord } from '../../domain/record';
+import type { RuleSet } from '../../domain/rules/ruleSet';
+import type { Member, Staff } from '../../domain/staff';
+import type { UnsentRecord } from '../../domain/unsentRecord';
+import { openCache } from '../offline/cache';
+import { openQueue, type Queue } from '../offline/queue';
+import type { SavedData } from '../offline/savedData';
+import type { Services } from '../services';
+import type { ClinicDatabase } from '../services/database';
+import type { Stop } from '../services/watch';
+import { createCharts, type Charts } from './charts';
+import { createCheckins, type Checkins } from './checkins';
+import { createClock, type Clock } from './clock';
+import { createConnection, type ConnectionState } from './connection';
+import { createConsents, type Consents } from './consents';
+import { createMirror, type Mirror } from './mirror';
+import { createPagedMirror, type PagedMirror } from './pagedMirror';
+import { createPeriod, type Period } from './period';
+import { createPush, type Push } from './push';
+import type { Scope } from './scope';
+import { createStatusChanges, type QueuedChange, type StatusChanges } from './statusChanges';
+import { createUnsentRecords, type UnsentRecords } from './unsentRecords';
+
+/** Enough to hold the lots of a day's work, and to fill Records offline. */
+const LATEST_RECORDS = 50;
+
+interface Stores {
+  clock: Clock;
+  connection: StoreApi<ConnectionState>;
+  institution: Mirror<Institution | null>;
+  staff: Mirror<Staff[]>;
+  products: Mirror<Product[]>;
+  ruleSets: Mirror<RuleSet[]>;
+  recalls: Mirror<Recall[]>;
+  period: Period;
+  consents: Consents;
+  charts: Charts;
+  checkins: Checkins;
+  statusChanges: StatusChanges;
+  latestRecords: Mirror<VaccinationRecord[]>;
+  unsentRecords: UnsentRecords;
+  deliveries: PagedMirror<NoticeDelivery>;
+  push: Push;
+}
+
+/** All that the phone holds for a signed-in member of staff. */
+export interface Clinic extends Stores {
+  database: ClinicDatabase;
+  close: () => void;
+}
+
+interface Phone {
+  services: Services;
+  saved: SavedData;
+  network: Scope['network'];
+}
+
+export async function openClinic(phone: Phone, member: Member): Promise<Clinic> {
+  const { services, saved, network } = phone;
+  const { institutionId, id: staffId } = member;
+  // Queues belong to the clinic: whichever of its staff signs in next uploads them.
+  const [cache, records, changes] = await Promise.all([
+    openCache(saved, institutionId, services.report),
+    openQueue<UnsentRecord>(saved, `${institutionId}/records`, services.report),
+    openQueue<QueuedChange>(saved, `${institutionId}/statuses`, services.report),
+  ]);
+  const database = services.database.ofClinic(institutionId);
+  const stops: Stop[] = [cache.close];
+  const scope: Scope = {
+    services,
+    database,
+    cache,
+    network,
+    institutionId,
+    staffId,
+    onClose: (stop) => stops.push(stop),
+    isOpen: () => stops.length > 0,
+  };
+  const close = (): void => stops.splice(0).forEach((stop) => stop());
+  return { ...createStores(scope, records, changes), database, close };
+}
+
+function createStores(
+  scope: Scope,
+  records: Queue<UnsentRecord>,
+  changes: Queue<QueuedChange>,
+): Stores {
+  const { database } = scope;
+  const clock = createClock(scope);
+  const connection = createConnection(scope, clock);
+  const institution = createMirror(scope, 'institution', database.institution());
+  const period = createPeriod(scope, clock, institution);
+  const consents = createConsents(scope, period);
+  const charts = createCharts(scope, consents);
+  const checkins = createCheckins(scope, { period, consents, charts });
+  const latestRecords = createMirror(scope, 'records', database.records({}, LATEST_RECORDS));
+
+  // A record leaves the queue before the listeners report it, and must count all the while.
+  function onStored(record: VaccinationRecord): void {
+    if (record.status === 'active') {
+      charts.addDose(record.patientId, recordEntry(record, scope.institutionId));
+    }
+    latestRecords.update((all) =>
+      all.some(({ id }) => id === record.id) ? all : [record, ...all],
+    );
+  }
+
+  return {
+    clock,
+    connection,
+    institution,
+    staff: createMirror(scope, 'staff', database.staff()),
+    products: createMirror(scope, 'products', database.products()),
+    ruleSets: createMirror(scope, 'rules', database.ruleSets()),
+    recalls: createMirror(scope, 'recalls', database.recalls()),
+    period,
+    consents,
+    charts,
+    checkins,
+    statusChanges: createStatusChanges(scope, { queue: changes, connection, checkins }),
+    latestRecords,
+    unsentRecords: createUnsentRecords(scope, { queue: records, connection, onStored }),
+    deliveries: createPagedMirror(scope, 'notices', database.deliveries),
+    push: createPush(scope, connection),
+  };
+}
