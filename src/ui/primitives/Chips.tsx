@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { radius, space, TOUCH } from '../theme/scales';
+import { usePalette } from '../theme/usePalette';
+import { Labelled } from './Labelled';
+import { Wrap } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props<T extends string> {
+  label: string;
+  options: readonly T[];
+  labelOf: (option: T) => string;
+  value: T | undefined;
+  onChange: (option: T) => void;
+}
+
+function Chips<T extends string>({ options, labelOf, value, onChange }: Props<T>): ReactNode {
+  const { accent, rule } = usePalette();
+  const chosenColors = { backgroundColor: accent.fill, borderColor: accent.ink };
+  return options.map((option) => (
+    <Touchable
+      key={option}
+      role="radio"
+      aria-checked={option === value}
+      onPress={() => onChange(option)}
+      style={[styles.chip, option === value ? chosenColors : { borderColor: rule }]}
+    >
+      <Text kind="label" tone={option === value ? 'accent' : 'neutral'}>
+        {labelOf(option)}
+      </Text>
+    </Touchable>
+  ));
+}
+
+/** One of a few values, in a form. */
+export function ChoiceChips<T extends string>(props: Props<T>): ReactNode {
+  return (
+    <Labelled label={props.label}>
+      <View role="radiogroup" aria-label={props.label}>
+        <Wrap>
+          <Chips {...props} />
+        </Wrap>
+      </View>
+    </Labelled>
+  );
+}
+
+/** A row over a list, which scrolls to the screen's edges. */
+export function FilterChips<T extends string>(props: Props<T>): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={props.label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.filters}
+      contentContainerStyle={styles.filterRow}
+    >
+      <Chips {...props} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: TOUCH,
+    minWidth: TOUCH,
+    maxWidth: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderRadius: radius.sheet,
+  },
+  filters: { marginHorizontal: -space.gutter },
+  filterRow: { gap: space.s, paddingHorizontal: space.gutter },
+});
