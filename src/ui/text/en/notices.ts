@@ -1,0 +1,40 @@
+export const notices = {
+  notices: {
+    title: 'Notices',
+    tab: 'Notices, {{unread}} unread',
+    detail: 'About vaccines that this clinic has given',
+    unread: 'Unread',
+    empty: 'No notices',
+    emptyText: 'If a recall or safety notice concerns a lot that you have used, it appears here.',
+  },
+  notice: {
+    title: 'Notice',
+    kind: { recall: 'Recall', safety: 'Safety', info: 'Information' },
+    issued: 'Issued {{moment}}',
+    lots: 'Lots',
+    everyLot: 'Every lot',
+    action: 'What to do',
+    withdrawn: 'Withdrawn',
+    withdrawnText: 'This notice was withdrawn on {{moment}} and no longer applies.',
+    markRead: 'Mark as read',
+    readAt: 'Marked read {{moment}}',
+    tell: 'Tell patients',
+    tellQuestion: 'Tell the patients?',
+    tellText_one:
+      'The patient of {{count}} matching record can then read this notice in their app.',
+    tellText_other:
+      'The patients of {{count}} matching records can then read this notice in their app.',
+    tellConfirm: 'Tell them',
+    told: 'The patients can now read the notice in their app.',
+  },
+  followUp: {
+    title: 'Matching records',
+    progress: '{{done}} of {{total}} followed up',
+    status: { to_contact: 'To contact', contacted: 'Contacted', resolved: 'Resolved' },
+    unseen: 'Name no longer shown',
+    told: 'Told in the app',
+    openRecord: 'Open the record',
+    none: 'No records match',
+    noneText: 'Those that did have been voided or corrected.',
+  },
+};

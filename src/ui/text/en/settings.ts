@@ -1,0 +1,66 @@
+export const settings = {
+  settings: {
+    title: 'Settings',
+    clinic: 'Clinic',
+    account: 'Your account',
+    rules: 'Vaccination rules',
+    ruleVersion: 'Rule version',
+    inForce: '{{version}}, in force since {{day}}',
+    noRules: 'None is in force. Ask the service’s operator.',
+    signOutQuestion: 'Sign out?',
+    signOutText: 'Patient data is cleared from this phone. Signing in again needs a connection.',
+    signOutUnsent_one:
+      '{{count}} unsent record stays on this phone until someone from this clinic signs in.',
+    signOutUnsent_other:
+      '{{count}} unsent records stay on this phone until someone from this clinic signs in.',
+    signOutConfirm: 'Yes, sign out',
+  },
+  period: {
+    title: 'Display period',
+    days: 'Display period in days',
+    hint: 'How long a patient stays shown after their last visit, from 1 to 365.',
+    atOnce: 'A change applies at once',
+    atOnceText:
+      'Outside the period, a patient’s name and history are hidden on every phone. Your records stay, under their reference.',
+  },
+  ehrLink: {
+    title: 'EHR link',
+    none: 'Not linked',
+    endpoint: 'EHR endpoint URL',
+    endpointHint: 'The https base address of your EHR’s FHIR R4 service.',
+    keyRef: 'Key reference',
+    keyRefHint: 'A name for the key. Leave it empty if the EHR takes none.',
+    key: 'Key',
+    keyHint: 'Kept on the server, and never shown again.',
+    keyStored: 'A key is stored. Leave this empty to keep it.',
+    auto: 'Send automatically',
+    autoText: 'Each new record goes to the EHR by itself',
+    unlink: 'Remove the link',
+    unlinkQuestion: 'Remove the EHR link?',
+    unlinkText: 'The stored key is deleted, and no more records are sent.',
+  },
+  role: { admin: 'Administrator', staff: 'Doctor or nurse' },
+  staff: {
+    title: 'Staff',
+    activeCount_one: '{{count}} active account',
+    activeCount_other: '{{count}} active accounts',
+    role: 'Role',
+    disable: 'Disable account',
+    disableText: 'Shuts them out at once, on every phone',
+    disabled: 'Disabled',
+    former: 'Former staff',
+  },
+  invite: {
+    title: 'Invite a colleague',
+    text: 'You get a code to pass on. With it, they choose their own password.',
+    create: 'Create invitation',
+    ready: 'Invitation ready',
+    readyText:
+      'This code is for {{email}}. It works once, until {{moment}}, and is not shown again.',
+    mail: 'Send by e-mail',
+    share: 'Share',
+    subject: 'Join {{clinic}} on Vialmark',
+    message:
+      'You are invited to {{clinic}} on Vialmark.\n\nOpen the app, tap “I have an invitation code” and enter:\n\n{{code}}\n\nThe code works once, until {{moment}}. Afterwards you sign in as {{email}}.',
+  },
+};
