@@ -1,0 +1,43 @@
+import { useMemo } from 'react';
+import { namePrefix } from '../../domain/consent';
+import { MOST_VALUES } from '../../domain/recordSearch';
+import { useClinic, useOnline } from './useClinic';
+import { useConsents } from './usePatient';
+import { useWatch } from './useWatch';
+
+interface NameSearch {
+  /** Undefined while there is no text to search for. */
+  patientIds: string[] | undefined;
+  searching: boolean;
+  /** More patients may match than one search can follow. */
+  tooMany: boolean;
+}
+
+/** The patients whose family or given name begins with the text. */
+export function useNameSearch(text: string): NameSearch {
+  const { period, database } = useClinic();
+  const online = useOnline();
+  const prefix = namePrefix(text);
+  const watch = useMemo(() => {
+    if (!online || !prefix) return null;
+    return period.bounded(({ since }) => database.consentsByName(since, prefix));
+  }, [online, prefix, period, database]);
+  const found = useWatch(watch).value;
+  const onPhone = Object.values(useConsents([]));
+
+  // Joined into one string, so that the list keeps its identity until its content changes.
+  const ids = (found ?? onPhone)
+    .flatMap((consent) => (consent?.namePrefixes.includes(prefix) ? [consent.patientId] : []))
+    .slice(0, MOST_VALUES)
+    .sort()
+    .join(' ');
+  const patientIds = useMemo(
+    () => (prefix ? ids.split(' ').filter(Boolean) : undefined),
+    [prefix, ids],
+  );
+  return {
+    patientIds,
+    searching: watch !== null && !found,
+    tooMany: patientIds?.length === MOST_VALUES,
+  };
+}

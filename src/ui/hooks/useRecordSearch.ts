@@ -1,0 +1,49 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import type { EhrState } from '../../domain/record';
+import { MOST_VALUES, passes, recordMatches, type RecordFilter } from '../../domain/recordSearch';
+import type { RefusalReason } from '../../domain/refusal';
+import { uniqueBy } from '../../domain/uniqueBy';
+import type { SavedRecord } from '../../domain/unsentRecord';
+import { useCatalog, useClinic, useOnline } from './useClinic';
+import { useNameSearch } from './useNameSearch';
+import { usePages } from './usePages';
+import { useUnsentRecords } from './useRecords';
+
+interface RecordSearch {
+  records: SavedRecord[];
+  loading: boolean;
+  problem: RefusalReason | null;
+  /** The text fits more patients, products or lots than one search can follow. */
+  tooBroad: boolean;
+  showMore: () => void;
+}
+
+/** Online, the server searches all records. Offline, the phone searches the latest. */
+export function useRecordSearch(text: string, ehrState: EhrState | undefined): RecordSearch {
+  const { database, latestRecords } = useClinic();
+  const online = useOnline();
+  const { products } = useCatalog();
+  const unsent = useUnsentRecords().items;
+  const latest = useStore(latestRecords).value ?? [];
+  const { patientIds = [], searching } = useNameSearch(text);
+  const lots = latest.map(({ lot }) => lot).sort();
+  const anyOf = text ? recordMatches(text, { patientIds, products, lots }) : undefined;
+
+  // As JSON, so that the server is asked again only when the filter's content changes.
+  const filterJson = JSON.stringify({ anyOf, ehrState });
+  const open = useMemo(() => {
+    if (!online || searching) return null;
+    return (limit: number) => database.records(JSON.parse(filterJson) as RecordFilter, limit);
+  }, [online, searching, filterJson, database]);
+  const { value, problem, showMore } = usePages(open);
+
+  const candidates = uniqueBy([...[...unsent].reverse(), ...(value ?? latest)], ({ id }) => id);
+  return {
+    records: candidates.filter((record) => passes(record, { anyOf, ehrState })),
+    loading: online && !value,
+    problem,
+    tooBroad: anyOf?.some(({ values }) => values.length === MOST_VALUES) ?? false,
+    showMore,
+  };
+}
