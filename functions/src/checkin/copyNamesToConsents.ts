@@ -20,6 +20,7 @@ export const copyNamesToConsents = onDocumentUpdated(
         transaction.get(db.doc(`patients/${patientId}`)),
         transaction.get(db.collection('consents').where('patientId', '==', patientId)),
       ]);
+      if (!patient.exists) return;
       const identity = searchableIdentity(readOrRefuse<Patient>(patient));
       for (const consent of consents.docs) transaction.update(consent.ref, toDocument(identity));
     });

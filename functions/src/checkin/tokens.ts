@@ -21,6 +21,19 @@ export function createToken(transaction: Transaction, institutionId: string): vo
   transaction.create(db.doc(`checkinTokens/${token.id}`), toDocument(token));
 }
 
+/** Of simultaneous rotations one writes. The rest find their work done, and need no turn. */
+export async function replaceToken(institutionId: string): Promise<void> {
+  const active = activeTokens().where('institutionId', '==', institutionId);
+  const unwanted = (await active.get()).docs.map(({ id }) => id);
+
+  await db.runTransaction(async (transaction) => {
+    const { docs } = await transaction.get(active);
+    if (docs.some(({ id }) => !unwanted.includes(id))) return;
+    for (const token of docs) transaction.update(token.ref, { active: false });
+    createToken(transaction, institutionId);
+  });
+}
+
 export async function findActiveToken(scanned: string): Promise<CheckinToken | undefined> {
   if (!TOKEN.test(scanned)) return undefined;
   return readAll<CheckinToken>(await activeTokens().where('token', '==', scanned).get())[0];

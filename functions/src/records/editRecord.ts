@@ -1,4 +1,3 @@
-import { checkDose } from '../../../src/domain/checkDose';
 import { findingsOfEdit, objection } from '../../../src/domain/finding';
 import { lotKey } from '../../../src/domain/lot';
 import {
@@ -11,7 +10,7 @@ import { Refusal } from '../../../src/domain/refusal';
 import { requireMember } from '../access';
 import { callable } from '../callable';
 import { db } from '../firebase';
-import { packFindings } from './judgeDraft';
+import { judgeEdit } from './judge';
 import { readVisit, requireColleagues, type Visit } from './readVisit';
 import { readRevisable, revise } from './revise';
 
@@ -20,7 +19,7 @@ export const editRecord = callable<'editRecord'>(recordEditSchema, async (edit, 
   await db.runTransaction(async (transaction) => {
     const before = await readRevisable(transaction, edit.id, member);
     if (before.revision !== edit.revision) throw new Refusal('changed-meanwhile');
-    await requireColleagues(member, [edit.staffId]);
+    if (before.staffId !== edit.staffId) await requireColleagues(member, [edit.staffId]);
     const visit = await readVisit(transaction, member.institutionId, { ...before, ...edit });
     const after = checkedEdit(before, edit, visit);
     revise(transaction, { before, after, reason: edit.reason, member });
@@ -32,14 +31,7 @@ function checkedEdit(before: VaccinationRecord, edit: RecordEdit, visit: Visit):
   const changes = changesBetween(before, edit).after;
   if (Object.keys(changes).length === 0) throw new Refusal('nothing-changed');
 
-  // Another product or date would have to be judged against a history that is closed to the clinic.
-  const seen = visit.access === 'seen';
-  if (!seen && (changes.productId ?? changes.date)) throw new Refusal('patient-not-seen');
-
-  const check = checkDose(visit.facts);
-  const findings = seen
-    ? check.findings
-    : [...packFindings(visit.facts), ...before.findings.filter((one) => 'antigens' in one)];
+  const { findings, ruleVersion } = judgeEdit(visit, before, changes);
   const unanswered = findingsOfEdit(findings, before.findings);
   const reason = objection(unanswered, edit);
   if (reason) throw new Refusal(reason, { findings: unanswered });
@@ -50,7 +42,7 @@ function checkedEdit(before: VaccinationRecord, edit: RecordEdit, visit: Visit):
     ...changes,
     lotKey: lotKey(edit.lot),
     findings,
-    ruleVersion: check.ruleVersion,
+    ruleVersion,
     overrideReason: reasons.filter(Boolean).join('\n') || null,
   };
 }

@@ -42,6 +42,12 @@ export async function readVisit(
   const product = productById(catalog.products, dose.productId);
   if (!product) throw new Refusal('unknown-product');
 
+  // A record's entry goes under the record's id, and must not replace one that someone else wrote.
+  const entries = readAll<HistoryEntry>(history);
+  if (entries.some(({ id, source }) => id === dose.id && source !== 'clinic')) {
+    throw new Refusal('invalid');
+  }
+
   const institution = readOrRefuse<Institution>(institutionDoc);
   const facts: DoseFacts = {
     product,
@@ -50,7 +56,7 @@ export async function readVisit(
     date: dose.date,
     today: dayOf(Date.now(), institution.timeZone),
     patient: readOrRefuse<Patient>(patientDoc),
-    history: readAll<HistoryEntry>(history).filter((entry) => entry.id !== dose.id),
+    history: entries.filter((entry) => entry.id !== dose.id),
     catalog,
     recalls: readAll<Recall>(recalls),
   };

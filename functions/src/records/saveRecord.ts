@@ -3,7 +3,11 @@ import type { RequestOf } from '../../../src/domain/api';
 import type { Checkin } from '../../../src/domain/checkin';
 import { consentId } from '../../../src/domain/consent';
 import { lotKey } from '../../../src/domain/lot';
-import type { VaccinationRecord } from '../../../src/domain/record';
+import {
+  changesBetween,
+  type RecordDraft,
+  type VaccinationRecord,
+} from '../../../src/domain/record';
 import { recordDraftSchema } from '../../../src/domain/recordSchemas';
 import { isKeepable, Refusal } from '../../../src/domain/refusal';
 import type { Member } from '../../../src/domain/staff';
@@ -12,20 +16,26 @@ import { requireMember } from '../access';
 import { callable } from '../callable';
 import { read, toDocument } from '../documents';
 import { db } from '../firebase';
-import { judgeDraft } from './judgeDraft';
+import { judgeDraft } from './judge';
 import { readVisit, requireColleagues } from './readVisit';
 import { writeRecord } from './writeRecord';
 
 const requestSchema = recordDraftSchema.shape({ keepReason: optionalReasonSchema });
 
-/** Checks a dose and stores it under the id that the phone chose. A repeat stores nothing. */
-export const saveRecord = callable<'saveRecord'>(requestSchema, async (request, caller) => {
-  const member = await requireMember(caller);
-  await requireColleagues(member, [request.staffId, request.createdBy]);
-  return db.runTransaction((transaction) => save(transaction, request, member));
-});
+export const saveRecord = callable<'saveRecord'>(requestSchema, async (request, caller) =>
+  saveDose(request, await requireMember(caller)),
+);
 
-async function save(
+/** Checks a dose and stores it under the id that the phone chose. A repeat stores nothing. */
+export async function saveDose(
+  request: RequestOf<'saveRecord'>,
+  member: Member,
+): Promise<VaccinationRecord> {
+  await requireColleagues(member, [request.staffId, request.createdBy]);
+  return db.runTransaction((transaction) => checkAndStore(transaction, request, member));
+}
+
+async function checkAndStore(
   transaction: Transaction,
   request: RequestOf<'saveRecord'>,
   { id: uploadedBy, institutionId }: Member,
@@ -40,7 +50,7 @@ async function save(
     throw new Refusal('no-checkin');
   }
   const stored = read<VaccinationRecord>(recordDoc);
-  if (stored && stored.checkinId !== checkin.id) throw new Refusal('invalid');
+  if (stored && !isRepeatOf(stored, request)) throw new Refusal('invalid');
   if (stored) return stored;
 
   const visit = await readVisit(transaction, institutionId, draft);
@@ -69,6 +79,12 @@ async function save(
     transaction.update(consent, toDocument({ lastActivityAt: now }));
   }
   return record;
+}
+
+/** Answering another dose with the stored one would lose it. An edited record differs by right. */
+function isRepeatOf(stored: VaccinationRecord, draft: RecordDraft): boolean {
+  const sameDose = Object.keys(changesBetween(stored, draft).after).length === 0;
+  return stored.checkinId === draft.checkinId && (sameDose || stored.revision > 0);
 }
 
 function keepOrRefuse(refusal: Refusal, keepReason: string | null): VaccinationRecord['kept'] {
