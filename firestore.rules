@@ -60,6 +60,11 @@ service cloud.firestore {
       return value is string && value.trim().size() > 0 && value.size() <= longest;
     }
 
+    // No underscore, which joins the parts of a consent's id, and no slash.
+    function isId(value) {
+      return value is string && value.matches('[A-Za-z0-9-]{1,64}');
+    }
+
     function midnightOf(day) {
       return timestamp.date(int(day[0:4]), int(day[5:7]), int(day[8:10]));
     }
@@ -121,7 +126,7 @@ service cloud.firestore {
 
       allow read: if isUser(resource.data.ownerUid);
       allow get: if clinicSees(patientId);
-      allow create: if patientId.matches('[A-Za-z0-9-]{1,64}') && isValid(request.resource.data);
+      allow create: if isId(patientId) && isValid(request.resource.data);
       allow update: if isUser(resource.data.ownerUid) && isValid(request.resource.data);
 
       match /history/{entryId} {
@@ -146,6 +151,7 @@ service cloud.firestore {
             ])
             && isUser(entry.authorUid)
             && hasTrueSource(entry)
+            && entry.productId.matches('[A-Za-z0-9_-]+')
             && exists(/databases/$(database)/documents/products/$(entry.productId))
             && isPastDay(entry.date)
             && entry.date >= stored('patients', patientId).birthDate
@@ -155,7 +161,7 @@ service cloud.firestore {
         }
 
         allow read: if mayOpen();
-        allow create: if entryId.matches('[A-Za-z0-9-]{1,64}') && isValidEntry(request.resource.data);
+        allow create: if isId(entryId) && isValidEntry(request.resource.data);
         allow update: if isUser(resource.data.authorUid)
           && resource.data.setAside == null
           && isValidEntry(request.resource.data);
@@ -246,6 +252,8 @@ service cloud.firestore {
       }
 
       allow read, delete: if isUser(resource.data.uid);
+      // Signing out must not fail because the server has already dropped a dead token.
+      allow delete: if resource == null && isUser(tokenId.split('_')[0]);
       allow create, update: if isValid(request.resource.data);
     }
   }
