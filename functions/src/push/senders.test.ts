@@ -1,4 +1,4 @@
-import type { Notification, ResponseFailure } from '@parse/node-apn';
+import type { Provider, ResponseFailure } from '@parse/node-apn';
 import { FirebaseMessagingError } from 'firebase-admin/messaging';
 import { sendToAndroid } from './android';
 import { composePush } from './composePush';
@@ -22,7 +22,8 @@ function fcmFailingWith(code: string) {
 
 function apnsAnswering(...failures: Omit<ResponseFailure, 'device'>[]) {
   const failed = failures.map((failure) => ({ ...failure, device: toIos.token }));
-  const send = jest.fn((_: Notification) => Promise.resolve({ sent: [], failed }));
+  const send = jest.fn<ReturnType<Provider['send']>, Parameters<Provider['send']>>();
+  send.mockResolvedValue({ sent: [], failed });
   return { provider: { send }, bundleId: 'app.example' };
 }
 

@@ -23,10 +23,16 @@ export function parseLotList(text: string): string[] {
   return lots;
 }
 
+/** Lots of one series share a form: both Y302 and Y309 give Y999. */
+function formOf(lot: string): string {
+  return lot.replace(/\d/g, '9');
+}
+
 /** In `Y302, 303` the second lot is probably Y303, and taking it as written would miss that. */
 function refuseShorthand(item: string, previous = ''): void {
   const [lot = ''] = item.split('~');
-  if (!/^\d+$/.test(lot) || lot.length >= previous.length) return;
+  const fitsTheEnd = /^\d+$/.test(lot) || formOf(previous).endsWith(formOf(lot));
+  if (!lot || !fitsTheEnd || lot.length >= previous.length) return;
   throw new OpsError(
     `"${item}" after "${previous}" looks like part of a lot. Write it in full. ${EXACT_LOTS_HINT}`,
   );
@@ -49,12 +55,12 @@ function checkedLot(lot: string): string {
   return lot;
 }
 
-/** True of `Y98-Y102`, `Y302-309` and `Y302/Y303`, where one part repeats the form of another. */
+/** True of `Y302/F112`, and of `Y98-Y102` and `Y302-309`, where the end repeats the start's form. */
 function looksLikeTwoLots(lot: string): boolean {
-  const form = lot.replace(/\d/g, '9');
-  const repeatsWhole = /^(.{2,})[-./]\1/.test(form);
-  const repeatsNumber = /[A-Z](9{2,}[A-Z]*)[-./]\1($|[-./])/.test(form);
-  return repeatsWhole || repeatsNumber;
+  const form = formOf(lot);
+  const repeatsWhole = /^(.{2,})[-.]\1/.test(form);
+  const repeatsNumber = /[A-Z](9{2,}[A-Z]*)[-.]\1($|[-.])/.test(form);
+  return repeatsWhole || repeatsNumber || lot.includes('/');
 }
 
 /** The two ends may differ in one number only. It keeps its leading zeros. */

@@ -58,6 +58,11 @@ test('a file saved on Windows reads the same', () => {
   expect(draftsOf(`\uFEFF${text.replaceAll('\n', '\r\n')}`)).toEqual(draftsOf(text));
 });
 
+test('a kind typed in full-width letters reads the same', () => {
+  const drafts = draftsOf(`${HEAD.replace('recall', 'Ｒｅｃａｌｌ')}lots: A1`);
+  expect(drafts).toMatchObject([{ kind: 'recall' }]);
+});
+
 test('"lots: all" means every lot', () => {
   expect(draftsOf(`${HEAD}lots: All`)).toMatchObject([{ lots: [] }]);
 });
@@ -90,6 +95,7 @@ const ENTRY = `{ product: ${hib.id}, lots: A1 }`;
 test.each([
   ['kind must be recall, safety or info', `${HEAD.replace('recall', 'recal')}lots: A1`],
   ['title is missing or blank', `${HEAD.replace('Title', '')}lots: A1`],
+  ['title must be one line', `${HEAD.replace('Title', '"A\\nB"')}lots: A1`],
   ['title is longer than 200', `${HEAD.replace('Title', 'x'.repeat(201))}lots: A1`],
   ['No product has the GTIN, id or name "Hib"', `${WORDING}product: Hib\nlots: A1`],
   ['A product is listed twice', `${WORDING}products: [${ENTRY}, ${ENTRY}]`],

@@ -1,4 +1,5 @@
 import { array, lazy, object, string, type InferType, type StringSchema } from 'yup';
+import { toAscii } from '../../../../src/domain/typedText';
 
 const MAX_PRODUCTS = 20;
 
@@ -26,9 +27,9 @@ const productSchema = object({ product: textSchema(200), lots: lotsSchema, exact
 
 const wordingSchema = object({
   kind: textSchema(20)
-    .lowercase()
+    .transform((kind: unknown) => (typeof kind === 'string' ? toAscii(kind).toLowerCase() : kind))
     .oneOf(['recall', 'safety', 'info'] as const, 'kind must be recall, safety or info.'),
-  title: textSchema(200),
+  title: textSchema(200).matches(/^\P{Cc}*$/u, 'title must be one line of plain text.'),
   body: textSchema(4000),
   action: textSchema(2000),
 });
