@@ -163,11 +163,14 @@ describe('a scan creates nothing', () => {
     expect(await created()).toEqual([]);
   });
 
-  test('and is turned away after ten failures', async () => {
+  test.each([
+    ['codes', () => scan('wrong')],
+    ['patients', () => scan(clinic.token.token, 'nobody')],
+  ])('and is turned away after ten wrong %s', async (_kind, failingScan) => {
     const outcomes: string[] = [];
     // The count starts again every ten minutes by the clock, which can happen once in here.
     while (outcomes.length < 21 && !outcomes.includes('too-many-attempts')) {
-      outcomes.push(await outcomeOf(scan('wrong')));
+      outcomes.push(await outcomeOf(failingScan()));
     }
     expect(outcomes.indexOf('too-many-attempts')).toBeGreaterThanOrEqual(10);
     expect(await created()).toEqual([]);

@@ -1,12 +1,13 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { DoseFacts } from '../../../src/domain/checkDose';
+import type { Checkin } from '../../../src/domain/checkin';
 import { clinicSees, consentId, periodStart, type Consent } from '../../../src/domain/consent';
 import type { HistoryEntry } from '../../../src/domain/history';
 import type { Institution } from '../../../src/domain/institution';
 import type { Recall } from '../../../src/domain/notice';
 import type { Patient } from '../../../src/domain/patient';
 import { productById } from '../../../src/domain/product';
-import type { DoseDetails } from '../../../src/domain/record';
+import type { DoseDetails, VaccinationRecord } from '../../../src/domain/record';
 import { Refusal } from '../../../src/domain/refusal';
 import type { Member, Staff } from '../../../src/domain/staff';
 import { dayOf } from '../../../src/domain/timeZone';
@@ -14,29 +15,36 @@ import { loadCatalog } from '../catalog/loadCatalog';
 import { read, readAll, readOrRefuse } from '../documents';
 import { db } from '../firebase';
 
-export type Access = 'seen' | 'consent-withdrawn' | 'outside-period';
+type Access = 'seen' | 'consent-withdrawn' | 'outside-period';
 
 export interface Visit {
   facts: DoseFacts;
   access: Access;
+  checkin: Checkin | null;
+  /** The record that already has the dose's id. */
+  stored: VaccinationRecord | null;
 }
 
-/** Reads all that the rule check needs. The dose itself is left out of the history. */
+/** Reads all that bears on a dose, in as few trips as can be. The history leaves the dose out. */
 export async function readVisit(
   transaction: Transaction,
   institutionId: string,
-  dose: DoseDetails & { id: string; patientId: string },
+  dose: DoseDetails & Pick<VaccinationRecord, 'id' | 'patientId' | 'checkinId'>,
 ): Promise<Visit> {
-  const [[institutionDoc, patientDoc, consentDoc], history, recalls, catalog] = await Promise.all([
+  const [documents, history, recalls, catalog] = await Promise.all([
     transaction.getAll(
       db.doc(`institutions/${institutionId}`),
       db.doc(`patients/${dose.patientId}`),
       db.doc(`consents/${consentId(institutionId, dose.patientId)}`),
+      db.doc(`checkins/${dose.checkinId}`),
+      db.doc(`records/${dose.id}`),
     ),
     transaction.get(db.collection(`patients/${dose.patientId}/history`)),
+    // Outside the transaction, so that no save ever holds up the issue of a recall.
     db.collection('recalledLots').where('productId', '==', dose.productId).get(),
     loadCatalog(),
   ]);
+  const [institutionDoc, patientDoc, consentDoc, checkinDoc, recordDoc] = documents;
   const consent = read<Consent>(consentDoc);
   if (!consent) throw new Refusal('no-checkin');
   const product = productById(catalog.products, dose.productId);
@@ -60,7 +68,12 @@ export async function readVisit(
     catalog,
     recalls: readAll<Recall>(recalls),
   };
-  return { facts, access: accessOf(consent, institution) };
+  return {
+    facts,
+    access: accessOf(consent, institution),
+    checkin: read<Checkin>(checkinDoc),
+    stored: read<VaccinationRecord>(recordDoc),
+  };
 }
 
 export function accessOf(consent: Consent, institution: Institution): Access {

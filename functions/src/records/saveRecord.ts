@@ -1,6 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { RequestOf } from '../../../src/domain/api';
-import type { Checkin } from '../../../src/domain/checkin';
 import { consentId } from '../../../src/domain/consent';
 import { lotKey } from '../../../src/domain/lot';
 import {
@@ -14,7 +13,7 @@ import type { Member } from '../../../src/domain/staff';
 import { optionalReasonSchema } from '../../../src/domain/validation';
 import { requireMember } from '../access';
 import { callable } from '../callable';
-import { read, toDocument } from '../documents';
+import { toDocument } from '../documents';
 import { db } from '../firebase';
 import { judgeDraft } from './judge';
 import { readVisit, requireColleagues } from './readVisit';
@@ -41,20 +40,15 @@ async function checkAndStore(
   { id: uploadedBy, institutionId }: Member,
 ): Promise<VaccinationRecord> {
   const { keepReason, acknowledged, ...draft } = request;
-  const [recordDoc, checkinDoc] = await transaction.getAll(
-    db.doc(`records/${draft.id}`),
-    db.doc(`checkins/${draft.checkinId}`),
-  );
-  const checkin = read<Checkin>(checkinDoc);
+  const visit = await readVisit(transaction, institutionId, draft);
+  const { checkin, stored } = visit;
   if (checkin?.institutionId !== institutionId || checkin.patientId !== draft.patientId) {
     throw new Refusal('no-checkin');
   }
-  const stored = read<VaccinationRecord>(recordDoc);
   if (stored && !isRepeatOf(stored, request)) throw new Refusal('invalid');
   if (stored) return stored;
 
-  const visit = await readVisit(transaction, institutionId, draft);
-  const { findings, ruleVersion, refusal } = judgeDraft(visit, { ...draft, acknowledged });
+  const { findings, ruleVersion, refusal } = judgeDraft(visit, request);
   const now = Date.now();
   const record: VaccinationRecord = {
     ...draft,
