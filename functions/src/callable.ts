@@ -5,7 +5,7 @@ import {
   type FunctionsErrorCode,
   type HttpsFunction,
 } from 'firebase-functions/https';
-import { mixed, ValidationError } from 'yup';
+import { mixed } from 'yup';
 import {
   FUNCTIONS_REGION,
   type FunctionName,
@@ -34,6 +34,15 @@ const CODES: Partial<Record<RefusalReason, FunctionsErrorCode>> = {
   'too-many-attempts': 'resource-exhausted',
 };
 
+function validated<T>(schema: RequestSchema<T>, request: unknown): T {
+  try {
+    return schema.validateSync(request, { stripUnknown: true });
+  } catch {
+    // A validation error quotes the request, which must stay out of the log.
+    throw new Refusal('invalid');
+  }
+}
+
 /** A callable Function that validates its request and hands a `Refusal` on to the caller. */
 export function callable<Name extends FunctionName>(
   schema: RequestSchema<RequestOf<Name>>,
@@ -41,13 +50,11 @@ export function callable<Name extends FunctionName>(
 ): HttpsFunction {
   return onCall({ region: FUNCTIONS_REGION }, async (call) => {
     try {
-      return await handle(schema.validateSync(call.data, { stripUnknown: true }), call);
+      return await handle(validated(schema, call.data), call);
     } catch (error) {
-      // A validation error quotes the request, which must stay out of the log.
-      const refusal = error instanceof ValidationError ? new Refusal('invalid') : error;
-      if (!(refusal instanceof Refusal)) throw error;
-      const { reason } = refusal.details;
-      throw new HttpsError(CODES[reason] ?? 'failed-precondition', reason, refusal.details);
+      if (!(error instanceof Refusal)) throw error;
+      const { reason } = error.details;
+      throw new HttpsError(CODES[reason] ?? 'failed-precondition', reason, error.details);
     }
   });
 }

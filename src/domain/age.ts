@@ -1,14 +1,18 @@
-import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { parseISO } from 'date-fns/parseISO';
 import { daysBetween, type Day } from './day';
 
-export interface Age {
+interface Age {
   unit: 'days' | 'weeks' | 'months' | 'years';
   count: number;
 }
 
 export function ageInMonths(birthDate: Day, day: Day): number {
-  return differenceInMonths(parseISO(day), parseISO(birthDate));
+  const [birth, date] = [parseISO(birthDate), parseISO(day)];
+  // Not differenceInMonths, which takes 28 February of a leap year for the month's end.
+  const months = differenceInCalendarMonths(date, birth);
+  return addMonths(birth, months).getDate() > date.getDate() ? months - 1 : months;
 }
 
 /** An age as a clinic says it: days, then weeks, then months until the second birthday. */

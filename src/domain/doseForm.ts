@@ -14,7 +14,7 @@ export interface DoseValues extends Omit<DoseDetails, 'doseNumber'> {
 
 export type DoseErrors = Partial<Record<keyof DoseValues, Invalid>>;
 
-export interface FormFacts extends Omit<DoseFacts, 'product' | 'lot' | 'expiry' | 'date'> {
+interface FormFacts extends Omit<DoseFacts, 'product' | 'lot' | 'expiry' | 'date'> {
   staffId: string;
   usedSites: Site[];
 }

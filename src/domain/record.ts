@@ -1,11 +1,11 @@
 import { DAY_MS, type Day, type Instant } from './day';
-import type { Finding } from './finding';
+import { concernsPack, type Finding } from './finding';
 import type { Route } from './product';
 import type { KeepableReason } from './refusal';
 import type { Site } from './site';
 import type { Member } from './staff';
 
-export const EDIT_WINDOW_DAYS = 7;
+const EDIT_WINDOW_DAYS = 7;
 
 export type EhrState = 'not_sent' | 'sending' | 'sent' | 'failed';
 
@@ -68,7 +68,7 @@ export interface VaccinationRecord extends Omit<RecordDraft, 'acknowledged'> {
   updatedAt: Instant;
 }
 
-export interface Changes {
+interface Changes {
   before: Partial<DoseDetails>;
   after: Partial<DoseDetails>;
 }
@@ -101,7 +101,21 @@ export function changesBetween(before: DoseDetails, after: DoseDetails): Changes
   };
 }
 
-export type EditBar = 'voided' | 'not-author' | 'too-late';
+/** Another product or date has to be judged against the patient's history again. */
+export function changesSchedule(changes: Partial<DoseDetails>): boolean {
+  return 'productId' in changes || 'date' in changes;
+}
+
+/**
+ * An edit is checked for what it can affect, and no more. Otherwise a dose that was reported
+ * since would block the correction of a lot, and a recall would miss the patient.
+ */
+export function editAffects(changes: Partial<DoseDetails>, finding: Finding): boolean {
+  const changesPack = 'lot' in changes || 'expiry' in changes;
+  return changesSchedule(changes) || (changesPack && concernsPack(finding));
+}
+
+type EditBar = 'voided' | 'not-author' | 'too-late';
 
 /** A record can be edited or voided by its author or an administrator within seven days. */
 export function editBar(record: VaccinationRecord, member: Member, now: Instant): EditBar | null {

@@ -28,7 +28,7 @@ export function invalid(message: Invalid): Invalid {
 /** A document id. It holds no slash, so it cannot point into another collection. */
 export const idSchema: StringSchema<string> = string()
   .required(invalid('required'))
-  .matches(/^[\w-]{1,128}$/, invalid('required'));
+  .matches(/^[A-Za-z0-9][\w-]{0,127}$/, invalid('required'));
 
 export const nameSchema: StringSchema<string> = string()
   .trim()

@@ -3,6 +3,7 @@ import { namePrefix } from '../../domain/consent';
 import { MOST_VALUES } from '../../domain/recordSearch';
 import { useClinic, useOnline } from './useClinic';
 import { useConsents } from './usePatient';
+import { useStable } from './useStable';
 import { useWatch } from './useWatch';
 
 interface NameSearch {
@@ -25,19 +26,13 @@ export function useNameSearch(text: string): NameSearch {
   const found = useWatch(watch).value;
   const onPhone = Object.values(useConsents([]));
 
-  // Joined into one string, so that the list keeps its identity until its content changes.
-  const ids = (found ?? onPhone)
-    .flatMap((consent) => (consent?.namePrefixes.includes(prefix) ? [consent.patientId] : []))
-    .slice(0, MOST_VALUES)
-    .sort()
-    .join(' ');
-  const patientIds = useMemo(
-    () => (prefix ? ids.split(' ').filter(Boolean) : undefined),
-    [prefix, ids],
+  const matching = (found ?? onPhone).flatMap((consent) =>
+    consent?.namePrefixes.includes(prefix) ? [consent.patientId] : [],
   );
+  const patientIds = useStable(matching.slice(0, MOST_VALUES).sort());
   return {
-    patientIds,
+    patientIds: prefix ? patientIds : undefined,
     searching: watch !== null && !found,
-    tooMany: patientIds?.length === MOST_VALUES,
+    tooMany: patientIds.length === MOST_VALUES,
   };
 }

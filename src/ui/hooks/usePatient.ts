@@ -6,12 +6,13 @@ import { recordEntry, withEntries, type HistoryEntry } from '../../domain/histor
 import type { Patient } from '../../domain/patient';
 import { useClinic, useMember } from './useClinic';
 import { useUnsentRecords } from './useRecords';
+import { useStable } from './useStable';
 
 /** Watches these patients' consents while the screen is open, and gives all that are known. */
 export function useConsents(patientIds: string[]): ConsentsByPatient {
   const { consents } = useClinic();
-  const held = [...new Set(patientIds)].join(' ');
-  useEffect(() => consents.hold(held.split(' ').filter(Boolean)), [consents, held]);
+  const held = useStable(patientIds);
+  useEffect(() => consents.hold(held), [consents, held]);
   return useStore(consents);
 }
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { EhrState } from '../../domain/record';
-import { MOST_VALUES, passes, recordMatches, type RecordFilter } from '../../domain/recordSearch';
+import { MOST_VALUES, passes, recordMatches } from '../../domain/recordSearch';
 import type { RefusalReason } from '../../domain/refusal';
 import { uniqueBy } from '../../domain/uniqueBy';
 import type { SavedRecord } from '../../domain/unsentRecord';
@@ -9,6 +9,7 @@ import { useCatalog, useClinic, useOnline } from './useClinic';
 import { useNameSearch } from './useNameSearch';
 import { usePages } from './usePages';
 import { useUnsentRecords } from './useRecords';
+import { useStable } from './useStable';
 
 interface RecordSearch {
   records: SavedRecord[];
@@ -29,18 +30,17 @@ export function useRecordSearch(text: string, ehrState: EhrState | undefined): R
   const { patientIds = [], searching } = useNameSearch(text);
   const lots = latest.map(({ lot }) => lot).sort();
   const anyOf = text ? recordMatches(text, { patientIds, products, lots }) : undefined;
+  const filter = useStable({ anyOf, ehrState });
 
-  // As JSON, so that the server is asked again only when the filter's content changes.
-  const filterJson = JSON.stringify({ anyOf, ehrState });
   const open = useMemo(() => {
     if (!online || searching) return null;
-    return (limit: number) => database.records(JSON.parse(filterJson) as RecordFilter, limit);
-  }, [online, searching, filterJson, database]);
+    return (limit: number) => database.records(filter, limit);
+  }, [online, searching, filter, database]);
   const { value, problem, showMore } = usePages(open);
 
   const candidates = uniqueBy([...[...unsent].reverse(), ...(value ?? latest)], ({ id }) => id);
   return {
-    records: candidates.filter((record) => passes(record, { anyOf, ehrState })),
+    records: candidates.filter((record) => passes(record, filter)),
     loading: online && !value,
     problem,
     tooBroad: anyOf?.some(({ values }) => values.length === MOST_VALUES) ?? false,

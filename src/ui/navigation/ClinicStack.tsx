@@ -22,7 +22,9 @@ import { Tabs } from './Tabs';
 
 const { Navigator, Screen } = createNativeStackNavigator<ClinicRoutes>();
 
-const AFTER_SETUP = { routes: [{ name: 'Tabs' }, { name: 'ReceptionQr' }] };
+const AFTER_SETUP = {
+  routes: [{ name: 'Tabs' }, { name: 'ReceptionQr', params: { firstRun: true } }],
+};
 
 export function ClinicStack({ justSetUp }: { justSetUp: boolean }): ReactNode {
   const { t } = useTranslation();

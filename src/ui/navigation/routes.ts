@@ -14,7 +14,7 @@ export type TabRoutes = Record<'Today' | 'Records' | 'Notices' | 'Settings', und
 /** No route carries a name or a history: those must leave memory with the consent. */
 export type ClinicRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  ReceptionQr: undefined;
+  ReceptionQr: { firstRun: true } | undefined;
   Patient: { checkin: Checkin };
   EarlierDose: { checkin: Checkin; entryId?: string };
   Scan: { checkin: Checkin };

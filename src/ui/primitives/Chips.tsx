@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { radius, space, TOUCH } from '../theme/scales';
 import { usePalette } from '../theme/usePalette';
 import { Labelled } from './Labelled';
@@ -15,7 +15,8 @@ interface Props<T extends string> {
   onChange: (option: T) => void;
 }
 
-function Chips<T extends string>({ options, labelOf, value, onChange }: Props<T>): ReactNode {
+function Chips<T extends string>(props: Props<T> & { style?: ViewStyle }): ReactNode {
+  const { options, labelOf, value, onChange } = props;
   const { accent, rule } = usePalette();
   const chosenColors = { backgroundColor: accent.fill, borderColor: accent.ink };
   return options.map((option) => (
@@ -24,7 +25,7 @@ function Chips<T extends string>({ options, labelOf, value, onChange }: Props<T>
       role="radio"
       aria-checked={option === value}
       onPress={() => onChange(option)}
-      style={[styles.chip, option === value ? chosenColors : { borderColor: rule }]}
+      style={[styles.chip, props.style, option === value ? chosenColors : { borderColor: rule }]}
     >
       <Text kind="label" tone={option === value ? 'accent' : 'neutral'}>
         {labelOf(option)}
@@ -39,7 +40,7 @@ export function ChoiceChips<T extends string>(props: Props<T>): ReactNode {
     <Labelled label={props.label}>
       <View role="radiogroup" aria-label={props.label}>
         <Wrap>
-          <Chips {...props} />
+          <Chips {...props} style={styles.half} />
         </Wrap>
       </View>
     </Labelled>
@@ -74,6 +75,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.sheet,
   },
+  half: { flexBasis: '40%', flexGrow: 1, maxWidth: '50%', borderRadius: radius.control },
   filters: { marginHorizontal: -space.gutter },
   filterRow: { gap: space.s, paddingHorizontal: space.gutter },
 });

@@ -2,7 +2,8 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { concernsPack, findingsOfEdit, hasBlock } from '../../../domain/finding';
+import { findingsOfEdit, hasBlock } from '../../../domain/finding';
+import { changesBetween, changesSchedule, editAffects } from '../../../domain/record';
 import { recordEditSchema } from '../../../domain/recordSchemas';
 import { MAX_REASON_LENGTH } from '../../../domain/validation';
 import { DoseFields } from '../../components/DoseFields';
@@ -34,8 +35,11 @@ export function EditRecordScreen({ navigation, route }: ScreenProps<'EditRecord'
   const form = useDoseForm({ ...record, birthDate: consent?.birthDate ?? record.date }, record);
   const { control, handleSubmit, formState } = useForm({ resolver, defaultValues: { reason: '' } });
 
-  // Without the patient, only the pack can be checked.
-  const found = (form.check?.findings ?? []).filter((finding) => consent ?? concernsPack(finding));
+  const changes = changesBetween(record, { ...form.values, doseNumber: record.doseNumber }).after;
+  const needsPatient = !consent && changesSchedule(changes);
+  const found = needsPatient
+    ? []
+    : (form.check?.findings ?? []).filter((finding) => editAffects(changes, finding));
   const findings = findingsOfEdit(found, record.findings);
   const override = useOverride(findings);
   const guard = useLeaveGuard(form.edited || formState.isDirty);
@@ -57,10 +61,14 @@ export function EditRecordScreen({ navigation, route }: ScreenProps<'EditRecord'
     }),
   );
 
+  const blocked = hasBlock(findings) ? t('dose.blocked') : undefined;
   return (
     <Screen
       footer={
-        <SaveFooter action={save} barredBy={hasBlock(findings) ? t('dose.blocked') : undefined} />
+        <SaveFooter
+          action={save}
+          barredBy={needsPatient ? t('refusal.patient-not-seen') : blocked}
+        />
       }
     >
       {consent ? (

@@ -8,6 +8,7 @@ import { useAction } from '../../hooks/useAction';
 import { useApp } from '../../hooks/useApp';
 import { useClinic, useInstitution, useMember } from '../../hooks/useClinic';
 import { useWatch } from '../../hooks/useWatch';
+import type { ScreenProps } from '../../navigation/routes';
 import { Banner } from '../../primitives/Banner';
 import { Button } from '../../primitives/Button';
 import { Card } from '../../primitives/Card';
@@ -20,7 +21,7 @@ import { FIXED } from '../../theme/palettes';
 import { radius, space } from '../../theme/scales';
 import { PosterSheet } from './PosterSheet';
 
-export function ReceptionQrScreen(): ReactNode {
+export function ReceptionQrScreen({ navigation, route }: ScreenProps<'ReceptionQr'>): ReactNode {
   const { t } = useTranslation();
   const { server } = useApp();
   const { database } = useClinic();
@@ -41,7 +42,10 @@ export function ReceptionQrScreen(): ReactNode {
     <>
       <Problem reason={rotate.problem} />
       <Button icon={Printer} label={t('qr.printOrShare')} onPress={() => setOpen('poster')} />
-      {isAdmin && (
+      {route.params?.firstRun && (
+        <Button kind="outlined" label={t('qr.goToToday')} onPress={() => navigation.goBack()} />
+      )}
+      {isAdmin && !route.params?.firstRun && (
         <Button
           kind="text"
           tone="error"

@@ -22,7 +22,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/useNavigation';
 import { Button } from '../../primitives/Button';
 import { IconTile } from '../../primitives/IconTile';
-import { Column } from '../../primitives/layout';
+import { Column, Fill } from '../../primitives/layout';
 import { FactRow } from '../../primitives/RuledCard';
 import { Screen } from '../../primitives/Screen';
 import { Text } from '../../primitives/Text';
@@ -81,6 +81,7 @@ function Summary(props: { checkin: Checkin; consent: Consent; record: SavedRecor
   );
   return (
     <Screen headerless footer={footer}>
+      <Fill />
       <IconTile
         icon={refused ? TriangleAlert : Check}
         tone={refused ? 'error' : 'success'}
@@ -98,6 +99,7 @@ function Summary(props: { checkin: Checkin; consent: Consent; record: SavedRecor
       <DoseFacts dose={record} fields={['productId', 'lot', 'site', 'route', 'staffId']}>
         {nextFrom && <FactRow label={t('saved.nextFrom')} value={format.day(nextFrom)} />}
       </DoseFacts>
+      <Fill />
     </Screen>
   );
 }

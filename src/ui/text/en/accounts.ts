@@ -10,7 +10,7 @@ export const accounts = {
   },
   reset: {
     title: 'Reset password',
-    text: 'We will mail you a link for choosing a new password.',
+    text: 'We will mail you a link for choosing a new password. Your passkeys then have to be added again.',
     send: 'Send the link',
     sent: 'Check your mail',
     sentText: 'If {{email}} has an account, a link is on its way.',

@@ -35,6 +35,7 @@ export const visits = {
     consentText_other:
       'You see the patient for {{count}} days after the last visit, unless they remove access.',
     printOrShare: 'Print/Share',
+    goToToday: 'Go to Today',
     rotate: 'Rotate code',
     rotateQuestion: 'Rotate the code?',
     rotateText: 'Every printed copy stops working at once. You will need to print the new code.',

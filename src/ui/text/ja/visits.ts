@@ -32,6 +32,7 @@ export const visits = {
     consentText_other:
       '同意が取り消されない限り、最後の来院から{{count}}日間、患者の情報を閲覧できます。',
     printOrShare: '印刷・共有',
+    goToToday: '本日の一覧へ',
     rotate: 'コードを更新',
     rotateQuestion: 'コードを更新しますか？',
     rotateText: '印刷済みのコードはすぐに使えなくなります。新しいコードを印刷してください。',
