@@ -6,7 +6,7 @@ import { SetupError } from './processes';
 export const ROOT = path.join(__dirname, '..');
 
 function findOnPath(command: string): string | undefined {
-  const folders = (process.env.PATH ?? '').split(path.delimiter);
+  const folders = String(process.env.PATH).split(path.delimiter);
   return folders.map((folder) => path.join(folder, command)).find((file) => existsSync(file));
 }
 

@@ -52,12 +52,12 @@ export async function exitCodeOf(child: ChildProcess): Promise<number> {
   return child.exitCode ?? 1;
 }
 
-/** Asks until `isReady` says yes. False if the program ends first, or after three minutes. */
+/** Asks until `isReady` says yes. False if the program ends first, or after five minutes. */
 export async function becomesReady(
   child: ChildProcess,
   isReady: () => Promise<boolean>,
 ): Promise<boolean> {
-  const deadline = Date.now() + 180_000;
+  const deadline = Date.now() + 300_000;
   while (isRunning(child) && Date.now() < deadline) {
     if (await isReady().catch(() => false)) return true;
     await sleep(300);

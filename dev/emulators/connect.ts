@@ -1,6 +1,6 @@
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, inMemoryPersistence, type Persistence } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator, getFirestore, type Firestore } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { openFirebase, type Firebase } from '../../src/data/firebase/openFirebase';
 import { PROJECT_ID, type EmulatorAddresses } from './addresses';
@@ -17,4 +17,11 @@ export function connectToEmulators(
   connectFirestoreEmulator(firebase.db, host, firestore);
   connectFunctionsEmulator(firebase.functions, host, functions);
   return firebase;
+}
+
+/** For stand-ins of what lies outside Firebase: the push networks and the poster at reception. */
+export function connectPastRules(name: string, { host, firestore }: EmulatorAddresses): Firestore {
+  const db = getFirestore(initializeApp({ projectId: PROJECT_ID }, name));
+  connectFirestoreEmulator(db, host, firestore, { mockUserToken: 'owner' });
+  return db;
 }

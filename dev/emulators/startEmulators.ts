@@ -48,6 +48,8 @@ export async function startEmulators(options: Options): Promise<void> {
       TMPDIR: scratchFolder(tmpdir()),
       CI: 'true',
       METADATA_SERVER_DETECTION: 'none',
+      // The emulator would start a process for each call of a burst, and stall the machine.
+      FUNCTIONS_EMULATOR_PARALLEL: '6',
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
     },
   });
