@@ -8,6 +8,8 @@ const inNode = {
   ...everywhere,
   testEnvironment: 'node',
   transform: nativePreset.transform,
+  // This package comes only as an ES module.
+  transformIgnorePatterns: ['/node_modules/(?!request-filtering-agent/)'],
 };
 
 module.exports = {
@@ -25,6 +27,26 @@ module.exports = {
       displayName: 'server',
       testMatch: ['<rootDir>/test/{browser,functions,rules,sync}/**/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/test/jest/closeConnections.ts'],
+    },
+    {
+      ...everywhere,
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/test/{acceptance,screens}/**/*.test.tsx'],
+      testEnvironment: '<rootDir>/test/jest/phoneEnvironment.js',
+      resolver: '<rootDir>/test/jest/resolver.js',
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/test/jest/nativeModules.js',
+      ],
+      setupFilesAfterEnv: ['<rootDir>/test/jest/closeConnections.ts'],
+    },
+    {
+      ...everywhere,
+      displayName: 'device',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/test/device/**/*.test.ts?(x)'],
+      resolver: '<rootDir>/test/jest/resolver.js',
     },
   ],
 };

@@ -13,7 +13,8 @@ import { PASSWORD } from '../../dev/logins';
 import type { StoredInvitation } from '../../functions/src/accounts/invitations';
 import { auth } from '../../functions/src/firebase';
 import type { Redemption } from '../../src/domain/account';
-import { aVisitor, callsUntilLimited, claimsOf, outcomeOf, signInWith } from '../support/accounts';
+import { aVisitor, callsUntilLimited, claimsOf, signInWith } from '../support/accounts';
+import { outcomeOf } from '../support/answers';
 import { storedWhere } from '../support/server';
 
 let clinic: Clinic;
@@ -114,9 +115,9 @@ describe('redeeming', () => {
     const { code, email } = await invite();
     const names = ['Ito Mei', 'Ueda Ren', 'Endo Aoi'];
     const outcomes = await Promise.all(names.map((name) => outcomeOf(redeem(code, { name }))));
-    const name = names[outcomes.indexOf('accepted')];
+    const name = names[outcomes.indexOf('ok')];
     expect(await storedWhere('staff', 'email', email)).toMatchObject([{ name }]);
-    expect(outcomes.sort()).toEqual(['accepted', 'bad-invitation', 'bad-invitation']);
+    expect(outcomes.sort()).toEqual(['bad-invitation', 'bad-invitation', 'ok']);
   });
 
   test('an expired code is refused', async () => {

@@ -11,7 +11,8 @@ import { PASSWORD } from '../../dev/logins';
 import { softwarePasskeys } from '../../dev/standIns/softwarePasskeys';
 import { auth, db } from '../../functions/src/firebase';
 import type { Staff } from '../../src/domain/staff';
-import { aVisitor, callsUntilLimited, claimsOf, outcomeOf, signInWith } from '../support/accounts';
+import { aVisitor, callsUntilLimited, claimsOf, signInWith } from '../support/accounts';
+import { outcomeOf } from '../support/answers';
 
 interface Answer {
   challengeId: string;
@@ -130,7 +131,7 @@ describe('with a passkey', () => {
   test('a signed challenge works once, even when presented twice at the same moment', async () => {
     const answer = await signChallenge();
     const outcomes = await Promise.all([outcomeOf(present(answer)), outcomeOf(present(answer))]);
-    expect(outcomes.sort()).toEqual(['accepted', 'bad-passkey']);
+    expect(outcomes.sort()).toEqual(['bad-passkey', 'ok']);
   });
 
   test('an old signature does not answer a new challenge', async () => {

@@ -2,7 +2,8 @@ import { doc, getDoc } from 'firebase/firestore';
 import { signInAs, type Client } from '../../dev/fixtures/client';
 import { createClinic, createStaff, put, type Clinic } from '../../dev/fixtures/clinic';
 import type { Staff } from '../../src/domain/staff';
-import { claimsOf, outcomeOf } from '../support/accounts';
+import { claimsOf } from '../support/accounts';
+import { outcomeOf } from '../support/answers';
 import { storedWhere } from '../support/server';
 
 let clinic: Clinic;
@@ -72,5 +73,5 @@ test('of two administrators who step down at the same moment, one has to stay', 
     outcomeOf(update(admin, clinic.admin, { role: 'staff' })),
     outcomeOf(update(deputyPhone, deputy, { active: false })),
   ]);
-  expect(outcomes.sort()).toEqual(['accepted', 'last-admin']);
+  expect(outcomes.sort()).toEqual(['last-admin', 'ok']);
 });

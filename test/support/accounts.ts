@@ -4,7 +4,8 @@ import { PROJECT_ID, runningEmulators } from '../../dev/emulators/addresses';
 import { openClient, type Client } from '../../dev/fixtures/client';
 import type { Server } from '../../src/data/services/server';
 import { FUNCTIONS_REGION } from '../../src/domain/api';
-import { reasonOf, Refusal, type RefusalReason } from '../../src/domain/refusal';
+import { Refusal, type RefusalReason } from '../../src/domain/refusal';
+import { outcomeOf } from './answers';
 
 /**
  * Someone who is not signed in, on a network of their own. Every test calls from loopback, so this
@@ -36,10 +37,6 @@ export async function signInWith({ token }: { token: string }): Promise<Client> 
 
 export async function claimsOf({ auth }: Client): Promise<object | undefined> {
   return (await auth.currentUser?.getIdTokenResult(true))?.claims;
-}
-
-export function outcomeOf(call: Promise<unknown>): Promise<RefusalReason | 'accepted'> {
-  return call.then(() => 'accepted', reasonOf);
 }
 
 /** How often a call gets past its rate limit. Up to twice the limit, if a new window opens. */

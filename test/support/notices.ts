@@ -5,9 +5,10 @@ import { createRecord, createVisit, type Visit } from '../../dev/fixtures/visit'
 import { toDocument } from '../../functions/src/documents';
 import { db } from '../../functions/src/firebase';
 import { copyId } from '../../functions/src/notices/copies';
-import type { NoticeDraft } from '../../functions/src/notices/issueNotice';
+import { issueNotice, type NoticeDraft } from '../../functions/src/notices/issueNotice';
 import { usageOf } from '../../functions/src/notices/lotUsage';
 import type { FollowUp, Notice, NoticeDelivery } from '../../src/domain/notice';
+import type { Product } from '../../src/domain/product';
 import type { PushToken } from '../../src/domain/push';
 import type { VaccinationRecord } from '../../src/domain/record';
 import type { Staff } from '../../src/domain/staff';
@@ -70,4 +71,12 @@ export function createPushToken(staff: Staff, fields: Partial<PushToken> = {}): 
     updatedAt: Date.now(),
     ...fields,
   });
+}
+
+export function recall(
+  product: Product,
+  lot: string,
+  kind: Notice['kind'] = 'recall',
+): Promise<Notice> {
+  return issueNotice(aNotice([lot], { kind, productId: product.id }));
 }

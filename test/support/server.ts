@@ -1,6 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Visit } from '../../dev/fixtures/visit';
 import { read, readAll } from '../../functions/src/documents';
 import { db } from '../../functions/src/firebase';
+import type { VaccinationRecord } from '../../src/domain/record';
 
 /** What Firestore holds at a path, whatever the rules would let a client see. */
 export async function stored<T>(path: string): Promise<T | null> {
@@ -22,4 +24,8 @@ export async function eventually<T>(check: () => Promise<T> | T, timeoutMs = 30_
       await sleep(50);
     }
   }
+}
+
+export function recordsOf({ patient }: Visit): Promise<VaccinationRecord[]> {
+  return storedWhere('records', 'patientId', patient.id);
 }

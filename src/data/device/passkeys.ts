@@ -11,11 +11,9 @@ function backedOut(error: { code?: string; message?: string }): null {
 
 export const devicePasskeys: Passkeys = {
   async create(options) {
-    const created = await create(options as Parameters<typeof create>[0]).catch(backedOut);
-    if (!created) return null;
-    // The library adds a method to the response, which cannot be sent to the server.
-    const { getPublicKey, ...response } = created.response;
-    return { ...created, response };
+    const created: unknown = await create(options as Parameters<typeof create>[0]).catch(backedOut);
+    // Drops the method that the library adds to the response, which cannot be sent to the server.
+    return JSON.parse(JSON.stringify(created)) as object | null;
   },
   get: (options) => get(options as Parameters<typeof get>[0]).catch(backedOut),
 };

@@ -1,4 +1,4 @@
-export type InTurn = <T>(work: () => Promise<T>) => Promise<T>;
+type InTurn = <T>(work: () => Promise<T>) => Promise<T>;
 
 /** Runs pieces of work one at a time, in the order handed in. A failure fails only its own. */
 export function takeTurns(): InTurn {

@@ -3,7 +3,7 @@ import { takeTurns } from './inTurn';
 const FIRST_RETRY_MS = 2_000;
 const LONGEST_RETRY_MS = 60_000;
 
-export interface Sender {
+interface Sender {
   /** Starts a round, after the one that is under way. */
   wake: () => void;
   stop: () => void;
