@@ -1,4 +1,4 @@
 const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
 // Expo's own configuration, with the ids that tie a crash report to its source map.
-module.exports = getSentryExpoConfig(__dirname);
+module.exports = getSentryExpoConfig(__dirname, { includeWebReplay: false });
