@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 import { version } from './package.json';
 
 const settings: Record<string, string | undefined> = process.env;
@@ -73,4 +74,10 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** On some phones a Bluetooth scanner that connects would restart the app and lose an open form. */
+export default withAndroidManifest(config, (manifest) => {
+  const activity = AndroidConfig.Manifest.getMainActivityOrThrow(manifest.modResults).$;
+  const handled = activity['android:configChanges']?.split('|') ?? [];
+  activity['android:configChanges'] = [...new Set([...handled, 'navigation'])].join('|');
+  return manifest;
+});

@@ -15,6 +15,7 @@ const inNode = {
 module.exports = {
   testTimeout: 90_000,
   maxWorkers: 2,
+  testSequencer: '<rootDir>/test/jest/sequencer.js',
   slowTestThreshold: 120,
   projects: [
     {

@@ -39,12 +39,13 @@ export async function startEmulators(options: Options): Promise<void> {
 
   const logName = `emulators-${options.name}.log`;
   const log = openSync(path.join(ROOT, logName), 'w');
-  const firebase = startProgram('firebase', ['emulators:start', '--project', PROJECT_ID], {
+  const args = ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID];
+  const firebase = startProgram('firebase', args, {
     cwd: folder,
     stdio: ['ignore', log, log],
     env: {
       ...process.env,
-      // The CLI keeps one marker file a project in TMPDIR, and asks for no news or updates in CI.
+      // The CLI keeps one marker file a project in TMPDIR, and checks for no updates in CI.
       TMPDIR: scratchFolder(tmpdir()),
       CI: 'true',
       METADATA_SERVER_DETECTION: 'none',

@@ -10,8 +10,9 @@ import type { Checkin } from './checkin';
 import type { Instant } from './day';
 import type { EhrSettings } from './ehr';
 import type { InstitutionSetup } from './institution';
-import type { RecordDraft, RecordEdit, VaccinationRecord } from './record';
+import type { RecordEdit, VaccinationRecord } from './record';
 import type { Role } from './staff';
+import type { QueuedRecord } from './unsentRecord';
 
 /** Tokyo, beside the clinics and their database. */
 export const FUNCTIONS_REGION = 'asia-northeast1';
@@ -28,7 +29,7 @@ interface Api {
     institutionName: string;
   };
 
-  saveRecord(request: RecordDraft & { keepReason: string | null }): VaccinationRecord;
+  saveRecord(request: QueuedRecord): VaccinationRecord;
   editRecord(request: RecordEdit): null;
   voidRecord(request: { id: string; reason: string }): null;
   setAsideDose(request: { patientId: string; entryId: string; reason: string }): null;

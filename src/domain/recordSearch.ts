@@ -5,8 +5,8 @@ import type { EhrState } from './record';
 import { searchKey, toAscii } from './typedText';
 import type { SavedRecord } from './unsentRecord';
 
-/** Firestore compares a field with at most this many values. */
-export const MOST_VALUES = 30;
+/** Firestore allows a query 100 terms, and counts its up to four filters once for each value. */
+export const MOST_VALUES = 24;
 
 export interface RecordMatch {
   field: 'patientId' | 'productId' | 'lotKey' | 'date';

@@ -1,10 +1,13 @@
 import type { RecordDraft, VaccinationRecord } from './record';
 import type { RefusalDetails } from './refusal';
 
-/** A saved record that the server does not hold yet. */
-export interface UnsentRecord extends RecordDraft {
+export interface QueuedRecord extends RecordDraft {
   /** Why the user wants it stored although the server objected. */
   keepReason: string | null;
+}
+
+/** A saved record that the server does not hold yet. */
+export interface UnsentRecord extends QueuedRecord {
   /** Set when the server objected. The record then waits for the user's decision. */
   refusal: RefusalDetails | null;
 }

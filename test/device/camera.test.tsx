@@ -2,12 +2,12 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { PhoneCamera } from '../../src/ui/views/PhoneCamera';
 
 let mockStatus: string;
-const mockRequest = jest.fn(() => Promise.resolve());
+const mockUsePermission = jest.fn<object[], [object]>(() => [{ status: mockStatus }]);
 
 jest.mock('expo-camera', () => ({
   ...jest.requireActual<object>('expo-camera'),
   CameraView: 'CameraView',
-  useCameraPermissions: () => [{ status: mockStatus }, mockRequest],
+  useCameraPermissions: (options: object) => mockUsePermission(options),
 }));
 
 function showCamera(status: string) {
@@ -19,7 +19,7 @@ function showCamera(status: string) {
 
 test('the first use asks for permission', () => {
   showCamera('undetermined');
-  expect(mockRequest).toHaveBeenCalledTimes(1);
+  expect(mockUsePermission).toHaveBeenCalledWith({ request: true });
 });
 
 test('a denial is handed to the screen', () => {

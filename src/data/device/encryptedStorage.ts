@@ -31,7 +31,9 @@ export function encryptedStorage(secrets: Secrets): Storage {
       if (sealed === null) return null;
       // The types allow base64 here, but the Android module takes only bytes.
       const data = AESSealedData.fromCombined(toByteArray(sealed));
-      return new TextDecoder().decode(await aesDecryptAsync(data, await encryptionKey()));
+      const text = new TextDecoder().decode(await aesDecryptAsync(data, await encryptionKey()));
+      // Before Android 10 the module's buffer is too long, and ends in zeros.
+      return text.replace(/\0+$/, '');
     },
     async setItem(key, value) {
       const sealed = await aesEncryptAsync(new TextEncoder().encode(value), await encryptionKey());

@@ -8,6 +8,7 @@ import type { Period } from './period';
 import type { Scope } from './scope';
 
 export const LONGEST_QUEUE = 40;
+const MOST_KEPT_OF_TODAY = 100;
 
 export interface Checkins {
   /** The display period's check-ins, newest first. */
@@ -52,6 +53,14 @@ export function createCheckins(
     }
   }
 
+  // In the background, after the first page: the list grows until it reaches back to yesterday.
+  function coverToday(): void {
+    const listed = recent.getState().value ?? [];
+    const endsToday = listed.at(-1)?.day === period.getState().bounds?.today;
+    if (endsToday && listed.length < MOST_KEPT_OF_TODAY) recent.showMore();
+  }
+
+  period.subscribe(coverToday);
   lists.forEach((list) => list.subscribe(holdPatients));
   period.subscribe(dropLapsed);
   dropLapsed();

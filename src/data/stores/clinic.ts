@@ -1,12 +1,10 @@
 import type { StoreApi } from 'zustand/vanilla';
-import { recordEntry } from '../../domain/history';
 import type { Institution } from '../../domain/institution';
 import type { NoticeDelivery, Recall } from '../../domain/notice';
 import type { Product } from '../../domain/product';
-import type { VaccinationRecord } from '../../domain/record';
 import type { RuleSet } from '../../domain/rules/ruleSet';
 import type { Member, Staff } from '../../domain/staff';
-import type { UnsentRecord } from '../../domain/unsentRecord';
+import type { QueuedRecord } from '../../domain/unsentRecord';
 import { openCache } from '../offline/cache';
 import { openQueue, type Queue } from '../offline/queue';
 import type { SavedData } from '../offline/savedData';
@@ -22,14 +20,11 @@ import { createMirror, type Mirror } from './mirror';
 import { createPagedMirror, type PagedMirror } from './pagedMirror';
 import { createPeriod, type Period } from './period';
 import { createPush, type Push } from './push';
+import { createRecords, type Records } from './records';
 import type { Scope } from './scope';
 import { createStatusChanges, type QueuedChange, type StatusChanges } from './statusChanges';
-import { createUnsentRecords, type UnsentRecords } from './unsentRecords';
 
-/** Enough to hold the lots of a day's work, and to fill Records offline. */
-const LATEST_RECORDS = 50;
-
-interface Stores {
+interface Stores extends Records {
   clock: Clock;
   connection: StoreApi<ConnectionState>;
   institution: Mirror<Institution | null>;
@@ -42,8 +37,6 @@ interface Stores {
   charts: Charts;
   checkins: Checkins;
   statusChanges: StatusChanges;
-  latestRecords: Mirror<VaccinationRecord[]>;
-  unsentRecords: UnsentRecords;
   deliveries: PagedMirror<NoticeDelivery>;
   push: Push;
 }
@@ -66,7 +59,7 @@ export async function openClinic(phone: Phone, member: Member): Promise<Clinic> 
   // Queues belong to the clinic: whichever of its staff signs in next uploads them.
   const [cache, records, changes] = await Promise.all([
     openCache(saved, institutionId, services.report),
-    openQueue<UnsentRecord>(saved, `${institutionId}/records`, services.report),
+    openQueue<QueuedRecord>(saved, `${institutionId}/records`, services.report),
     openQueue<QueuedChange>(saved, `${institutionId}/statuses`, services.report),
   ]);
   const database = services.database.ofClinic(institutionId);
@@ -87,7 +80,7 @@ export async function openClinic(phone: Phone, member: Member): Promise<Clinic> 
 
 function createStores(
   scope: Scope,
-  records: Queue<UnsentRecord>,
+  records: Queue<QueuedRecord>,
   changes: Queue<QueuedChange>,
 ): Stores {
   const { database } = scope;
@@ -98,17 +91,6 @@ function createStores(
   const consents = createConsents(scope, period);
   const charts = createCharts(scope, consents);
   const checkins = createCheckins(scope, { period, consents, charts });
-  const latestRecords = createMirror(scope, 'records', database.records({}, LATEST_RECORDS));
-
-  // A record leaves the queue before the listeners report it, and must count all the while.
-  function onStored(record: VaccinationRecord): void {
-    if (record.status === 'active') {
-      charts.addDose(record.patientId, recordEntry(record, scope.institutionId));
-    }
-    latestRecords.update((all) =>
-      all.some(({ id }) => id === record.id) ? all : [record, ...all],
-    );
-  }
 
   return {
     clock,
@@ -123,8 +105,7 @@ function createStores(
     charts,
     checkins,
     statusChanges: createStatusChanges(scope, { queue: changes, connection, checkins }),
-    latestRecords,
-    unsentRecords: createUnsentRecords(scope, { queue: records, connection, onStored }),
+    ...createRecords(scope, { queue: records, connection, consents, charts }),
     deliveries: createPagedMirror(scope, 'notices', database.deliveries),
     push: createPush(scope, connection),
   };

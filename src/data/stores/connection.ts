@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Instant } from '../../domain/day';
+import { MINUTE_MS, type Instant } from '../../domain/day';
 import type { Clock } from './clock';
 import { keepWatching } from './keepWatching';
 import type { Scope } from './scope';
@@ -16,24 +16,34 @@ export function createConnection(scope: Scope, clock: Clock): StoreApi<Connectio
     online: network.getState().connected,
     syncedAt: cache.get<Instant>('synced-at') ?? null,
   }));
-  let server: 'not-asked' | 'answering' | 'silent' = 'not-asked';
+  let serverAnswers: boolean | undefined;
+  let awakeSince = clock.now();
 
-  function update(): void {
-    const online = network.getState().connected && server !== 'silent';
-    const heard = online && server === 'answering';
-    store.setState(heard ? { online, syncedAt: clock.now() } : { online });
-    if (heard) cache.set('synced-at', clock.now());
+  function updateOnline(): void {
+    store.setState({ online: network.getState().connected && serverAnswers !== false });
+  }
+
+  function noteSynced(): void {
+    if (!serverAnswers || !store.getState().online) return;
+    store.setState({ syncedAt: clock.now() });
+    cache.set('synced-at', clock.now());
   }
 
   const stopWatching = keepWatching(database.inTouch(), {
     next(inTouch) {
-      server = inTouch ? 'answering' : 'silent';
-      update();
+      serverAnswers = inTouch;
+      updateOnline();
+      noteSynced();
     },
     error: services.report,
   });
   scope.onClose(stopWatching);
-  scope.onClose(network.subscribe(update));
-  clock.subscribe(update);
+  scope.onClose(network.subscribe(updateOnline));
+
+  // A quiet connection means that nothing has changed, but after a sleep it may simply be dead.
+  clock.subscribe(({ now }, before) => {
+    if (Math.abs(now - before.now) > MINUTE_MS) awakeSince = now;
+    if (now - awakeSince >= MINUTE_MS) noteSynced();
+  });
   return store;
 }

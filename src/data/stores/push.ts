@@ -18,7 +18,7 @@ export function createPush(scope: Scope, connection: StoreApi<ConnectionState>):
   startSending(scope, connection, async () => {
     if (registered) return 'all-sent';
     if (!canSend(scope)) return 'some-left';
-    const device = await services.push.register();
+    const device = await services.push.register().catch(services.report);
     if (device && scope.isOpen()) {
       const id = `${staffId}_${device.token}`;
       cache.set('push-token', id);

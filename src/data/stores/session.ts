@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { reasonOf, type RefusalReason } from '../../domain/refusal';
 import { claimsMatch, isMember, type Member, type Staff } from '../../domain/staff';
-import { clearCaches, openCache } from '../offline/cache';
+import { clearCaches, openCache, type Cache } from '../offline/cache';
 import { takeTurns } from '../offline/inTurn';
 import { openSavedData } from '../offline/savedData';
 import type { Services } from '../services';
@@ -27,6 +27,11 @@ export interface Session extends StoreApi<Gate> {
   close: () => void;
 }
 
+interface User {
+  uid: string | null;
+  session: 'stored' | 'new';
+}
+
 export function openSession(services: Services): Session {
   const { accounts, database, server, report } = services;
   const store = createStore<Gate>(() => ({ at: 'loading', problem: null }));
@@ -34,7 +39,8 @@ export function openSession(services: Services): Session {
   const network = watchNetwork(services);
   const lock = createLock(services);
   const inTurn = takeTurns();
-  let uid: string | null | undefined;
+  const sessionCache = (): Promise<Cache> => openCache(saved, 'session', report);
+  let user: User | undefined;
   let stopWatchingStaff: Stop | undefined;
 
   function moveTo(gate: Gate): void {
@@ -46,6 +52,11 @@ export function openSession(services: Services): Session {
   function fail(error: unknown): void {
     report(error);
     if (store.getState().at === 'loading') moveTo({ at: 'loading', problem: reasonOf(error) });
+  }
+
+  /** Steps run one at a time, so that a slow one cannot undo a later sign-out. */
+  function step(work: () => Promise<void>): void {
+    inTurn(work).catch(fail);
   }
 
   async function admit(staff: Staff): Promise<void> {
@@ -74,53 +85,62 @@ export function openSession(services: Services): Session {
     if (!staff) return shutOut({ at: 'not-staff' });
     if (staff.active) await refreshClaims(staff);
     else await shutOut({ at: 'suspended' });
-    (await openCache(saved, staff.id, report)).set('staff', staff);
+    (await sessionCache()).set('staff', staff);
     await admit(staff);
   }
 
-  function watchStaff(): void {
+  async function takeUser({ uid, session }: User): Promise<void> {
     stopWatchingStaff?.();
-    if (!uid) return;
+    await lock.begin(uid, session);
+    if (uid === null) return shutOut({ at: 'signed-out' });
+    moveTo({ at: 'loading', problem: null });
+    const cached = (await sessionCache()).get<Staff>('staff');
+    if (cached?.id === uid) await admit(cached);
     stopWatchingStaff = keepWatching(database.staffMember(uid), {
-      next: (staff) => void inTurn(() => takeStaffDocument(staff)).catch(fail),
+      next: (staff) => user?.uid === uid && step(() => takeStaffDocument(staff)),
       error: fail,
     });
   }
 
-  async function takeUser(user: string | null, session: 'stored' | 'new'): Promise<void> {
-    await lock.begin(user, session);
-    if (user === null) return shutOut({ at: 'signed-out' });
-    moveTo({ at: 'loading', problem: null });
-    const cached = (await openCache(saved, user, report)).get<Staff>('staff');
-    if (cached) await admit(cached);
-    watchStaff();
+  function follow(uid: string | null): void {
+    if (user?.uid === uid) return;
+    const next: User = { uid, session: user ? 'new' : 'stored' };
+    user = next;
+    step(() => takeUser(next));
   }
 
-  const stopWatchingUser = accounts.onUser((user) => {
-    const session = uid === undefined ? 'stored' : 'new';
-    uid = user;
-    stopWatchingStaff?.();
-    inTurn(() => takeUser(user, session)).catch(fail);
+  const stopWatchingUser = accounts.onUser(follow);
+  // Firebase names a stored user only after asking its server, which on a bad network takes a minute.
+  step(async () => {
+    const cached = (await sessionCache()).get<Staff>('staff');
+    if (cached && !user) follow(cached.id);
   });
 
   // A phone that was signed out offline could not give its push token up then.
   network.subscribe(({ connected }) => {
-    if (connected && uid === null) services.push.unregister().catch(report);
+    if (connected && user?.uid === null) services.push.unregister().catch(report);
   });
 
   return {
     ...store,
     lock,
-    retry: watchStaff,
+    retry() {
+      const waiting = store.getState().at === 'loading' && user;
+      if (waiting) step(() => takeUser(waiting));
+      network.reconnect();
+    },
     async signOut() {
       const gate = store.getState();
       if (gate.at === 'clinic') await gate.clinic.push.withdraw().catch(report);
       await accounts.signOut();
     },
     close() {
-      uid = undefined;
-      [stopWatchingUser, stopWatchingStaff, network.stop, lock.stop].forEach((stop) => stop?.());
-      void inTurn(() => Promise.resolve(moveTo({ at: 'loading', problem: null })));
+      user = { uid: null, session: 'new' };
+      [stopWatchingUser, network.stop, lock.stop].forEach((stop) => stop());
+      step(() => {
+        stopWatchingStaff?.();
+        return Promise.resolve(moveTo({ at: 'loading', problem: null }));
+      });
     },
   };
 }

@@ -25,7 +25,7 @@ interface Props {
 /** Asks why, before a step that is kept on record. */
 export function ReasonSheet(props: Props): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({ resolver, defaultValues: { reason: '' } });
+  const { control, handleSubmit, formState } = useForm({ resolver, defaultValues: { reason: '' } });
   const confirm = useAction(
     handleSubmit(async ({ reason }) => {
       await props.onConfirm(reason);
@@ -33,7 +33,7 @@ export function ReasonSheet(props: Props): ReactNode {
     }),
   );
   return (
-    <Sheet pinned title={props.title} onClose={props.onClose}>
+    <Sheet pinned={formState.isDirty} title={props.title} onClose={props.onClose}>
       <Text tone="neutral">{props.text}</Text>
       <FormField
         control={control}

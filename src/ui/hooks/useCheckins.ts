@@ -39,6 +39,7 @@ export function useCheckinList(status: CheckinStatus | undefined, name: string):
   const online = useOnline();
   const recent = useStore(checkins.recent);
   const held = useHeldCheckins();
+  const periodStart = useStore(period, ({ bounds }) => bounds?.since ?? 0);
   const { patientIds, searching, tooMany } = useNameSearch(name);
 
   const open = useMemo(() => {
@@ -50,7 +51,7 @@ export function useCheckinList(status: CheckinStatus | undefined, name: string):
 
   const source = open ? filtered : { ...recent, showMore: checkins.recent.showMore };
   const listed = ((online && source.value) || held).filter(
-    ({ patientId }) => patientIds?.includes(patientId) ?? true,
+    ({ at, patientId }) => at >= periodStart && (patientIds?.includes(patientId) ?? true),
   );
   const named = useRows(listed);
   return {

@@ -14,8 +14,9 @@ export function useOpenTappedPush(): void {
     // At launch this effect runs before the navigator's own, and the navigator must be ready.
     const timer = setTimeout(() => {
       push.setState({ tapped: null });
+      const formIsOpen = navigation.getState().routes.some(({ name }) => name === 'Vaccination');
       if (tapped.kind === 'notice') navigation.navigate('Notice', { noticeId: tapped.noticeId });
-      else navigation.popTo('Tabs', { screen: 'Today' });
+      else if (!formIsOpen) navigation.popTo('Tabs', { screen: 'Today' });
     });
     return () => clearTimeout(timer);
   }, [tapped, push, navigation]);

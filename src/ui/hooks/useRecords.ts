@@ -7,7 +7,7 @@ import { useClinic } from './useClinic';
 import { useWatch } from './useWatch';
 
 export function useUnsentRecords(): { items: UnsentRecord[]; unreadable: number } {
-  return useStore(useClinic().unsentRecords.queue);
+  return useStore(useClinic().unsentRecords);
 }
 
 /** The clinic's latest doses, newest first, sent or not. They are at hand offline too. */

@@ -14,13 +14,18 @@ export function useWatch<T>(watch: Watch<T> | null): Loaded<T> {
 
   useEffect(() => {
     if (!watch) return;
-    return keepWatching(watch, {
+    const stop = keepWatching(watch, {
       next: (value) => setAnswer({ from: watch, value, problem: null }),
       error(error) {
         report(error);
         setAnswer({ from: watch, value: undefined, problem: reasonOf(error) });
       },
     });
+    // What is no longer watched could not be dropped when its consent ends.
+    return () => {
+      stop();
+      setAnswer(undefined);
+    };
   }, [watch, report]);
 
   return answer?.from === watch ? answer : NOT_YET;

@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useApp, useGate, useLock } from '../hooks/useApp';
 import { ClinicContext, useClinicReady } from '../hooks/useClinic';
+import { SheetHost } from '../primitives/SheetHost';
 import { ToastHost } from '../primitives/Toast';
 import { LoadingScreen } from '../screens/account/LoadingScreen';
 import { SetupScreen } from '../screens/account/SetupScreen';
@@ -68,9 +68,9 @@ function Clinic({ justSetUp }: { justSetUp: boolean }): ReactNode {
   // Sheets and dialogs get a host here, where they know the clinic and lie under the lock.
   return (
     <ToastHost>
-      <Portal.Host>
+      <SheetHost>
         <ClinicStack justSetUp={justSetUp} />
-      </Portal.Host>
+      </SheetHost>
     </ToastHost>
   );
 }

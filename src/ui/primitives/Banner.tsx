@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import {
   ChevronRight,
   CircleCheck,
@@ -32,6 +33,7 @@ export function Banner({ tone, title, text, icon, onPress }: Props): ReactNode {
   const { ink } = usePalette()[tone];
   const Icon = icon ?? ICONS[tone] ?? Info;
   const alarming = !onPress && (tone === 'error' || tone === 'warning');
+  useAnnouncement(alarming ? title : undefined);
   return (
     <Card tone={tone} onPress={onPress} style={styles.banner}>
       <Icon color={ink} size={22} />

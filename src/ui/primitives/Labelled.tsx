@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Text } from './Text';
 
 export interface FieldWords {
@@ -12,6 +13,7 @@ export interface FieldWords {
 export function Labelled(props: FieldWords & { children: ReactNode }): ReactNode {
   const { label, hint, error, children } = props;
   const note = error ?? hint;
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text kind="label" tone="neutral">

@@ -15,6 +15,7 @@ import { radius, space } from '../theme/scales';
 import { usePalette } from '../theme/usePalette';
 import { IconButton } from './IconButton';
 import { Fill, Row } from './layout';
+import { useCountAsOpenSheet } from './SheetHost';
 import { Text } from './Text';
 
 const TALL = ['92%'];
@@ -24,7 +25,7 @@ interface Props {
   onClose: () => void;
   /** For content that changes its length, such as search results. */
   tall?: boolean;
-  /** While it holds typed text, a stray swipe or tap outside does not close it. */
+  /** While it holds typed text, only its own button closes it. */
   pinned?: boolean;
   children: ReactNode;
 }
@@ -34,7 +35,8 @@ export function Sheet({ title, onClose, tall, pinned, children }: Props): ReactN
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  useBackButton(onClose);
+  useBackButton(() => pinned || onClose());
+  useCountAsOpenSheet();
 
   return (
     <Portal>

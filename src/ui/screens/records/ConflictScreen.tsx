@@ -5,6 +5,7 @@ import { isKeepable, type RefusalDetails } from '../../../domain/refusal';
 import type { UnsentRecord } from '../../../domain/unsentRecord';
 import { DoseFacts } from '../../components/DoseFacts';
 import { Findings } from '../../components/Findings';
+import { NotLoaded } from '../../components/NotLoaded';
 import { Problem } from '../../components/Problem';
 import { ReasonSheet } from '../../components/ReasonSheet';
 import { useAction } from '../../hooks/useAction';
@@ -29,7 +30,8 @@ interface Props {
 
 export function ConflictScreen({ route }: ScreenProps<'Conflict'>): ReactNode {
   const record = useUnsentRecords().items.find(({ id }) => id === route.params.recordId);
-  return record?.refusal && <Conflict record={record} refusal={record.refusal} />;
+  if (!record) return null;
+  return record.refusal ? <Conflict record={record} refusal={record.refusal} /> : <NotLoaded />;
 }
 
 function Conflict({ record, refusal }: Props): ReactNode {
@@ -65,9 +67,9 @@ function Choices({ record, refusal }: Props): ReactNode {
   const { unsentRecords } = useClinic();
   const [open, setOpen] = useState<'keep' | 'discard' | null>(null);
   const leave = (): void => navigation.goBack();
-  const retry = useAction(() => unsentRecords.save(record).then(leave));
+  const retry = useAction(() => unsentRecords.resend(record, null).then(leave));
   const discard = useAction(async () => {
-    await unsentRecords.queue.remove(record.id);
+    await unsentRecords.discard(record.id);
     // The screens below may show the record that is now gone.
     navigation.popToTop();
   });
@@ -90,7 +92,7 @@ function Choices({ record, refusal }: Props): ReactNode {
           title={t('conflict.keepQuestion')}
           text={t('conflict.keepText')}
           confirmLabel={t('conflict.keepConfirm')}
-          onConfirm={(reason) => unsentRecords.keep(record, reason).then(leave)}
+          onConfirm={(reason) => unsentRecords.resend(record, reason).then(leave)}
           onClose={() => setOpen(null)}
         />
       )}

@@ -24,10 +24,21 @@ export function Viewfinder({ active, onCode }: Props): ReactNode {
   const { phone, views } = useApp();
   const [torch, setTorch] = useState(false);
   const [trouble, setTrouble] = useState<CameraTrouble | null>(null);
-  const openSettings = useAction(phone.openSettings);
+  const [inSettings, setInSettings] = useState(false);
+  const openSettings = useAction(() => {
+    setInSettings(true);
+    return phone.openSettings();
+  });
 
   // Back from the phone's settings, the camera gets another try.
-  useEffect(() => phone.onForeground((inForeground) => inForeground && setTrouble(null)), [phone]);
+  useEffect(() => {
+    if (!inSettings) return;
+    return phone.onForeground((inForeground) => {
+      if (!inForeground) return;
+      setInSettings(false);
+      setTrouble(null);
+    });
+  }, [phone, inSettings]);
 
   if (trouble) {
     return (
