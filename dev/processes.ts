@@ -37,6 +37,7 @@ function isRunning(child: ChildProcess): boolean {
 
 /** Starts a program in a process group of its own, so that it gets one Ctrl-C, in its turn. */
 export function startProgram(command: string, args: string[], options: SpawnOptions): ChildProcess {
+  if (leaving) throw new Error('The command is stopping.');
   const child = spawn(command, args, { ...options, detached: true });
   onExit(async () => {
     if (!isRunning(child) || child.pid === undefined) return;

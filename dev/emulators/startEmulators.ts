@@ -1,5 +1,6 @@
 import { build } from 'esbuild';
 import getPort from 'get-port';
+import { randomInt } from 'node:crypto';
 import { copyFileSync, mkdirSync, mkdtempSync, openSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -19,8 +20,10 @@ interface Options {
   ports?: EmulatorPorts;
 }
 
+/** Below the range that outgoing connections use, so that none takes it before it is bound. */
 export function freePort(): Promise<number> {
-  return getPort({ host: LOOPBACK });
+  const first = randomInt(20_000, 30_000);
+  return getPort({ host: LOOPBACK, port: getPort.makeRange(first, first + 100) });
 }
 
 /** Starts Auth, Firestore and Functions, and points this process and its children at them. */

@@ -19,7 +19,9 @@ function likeness({ familyName, birthDate }: Identity): string {
 export function lookAlikeIds(consents: Consents): Set<string> {
   const groups = new Map<string, string[]>();
   for (const [id, consent] of Object.entries(consents)) {
-    if (consent) groups.set(likeness(consent), [...(groups.get(likeness(consent)) ?? []), id]);
+    if (!consent) continue;
+    const key = likeness(consent);
+    groups.set(key, [...(groups.get(key) ?? []), id]);
   }
   return new Set([...groups.values()].filter((ids) => ids.length > 1).flat());
 }

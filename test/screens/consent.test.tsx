@@ -41,6 +41,24 @@ test('an open form turns to "Access removed by patient", and the patient leaves 
   );
 });
 
+test.each([
+  ['at once', false],
+  ['also after the app has been in the background', true],
+])('a patient who arrived with the app open is removed %s', async (_when, wasAway) => {
+  const clinic = await createClinic();
+  const { app, child } = await parentWithChild();
+  const { hardware } = await launchAs(clinic.nurse);
+  await text('No patients have checked in yet.');
+  await app.checkIn(clinic.token.token, child.id);
+  await tap('Open patient');
+  hardware.setState({ inForeground: !wasAway });
+  hardware.setState({ inForeground: true });
+
+  await app.revoke(consentId(clinic.id, child.id));
+
+  expect(await text('Access removed by patient')).toBeOnTheScreen();
+});
+
 test('a new scan after a revocation shows the patient again', async () => {
   const { app, visit, revoke } = await linkedVisit();
   await openPatient(visit);

@@ -25,15 +25,21 @@ export function watchDocument<T>(reference: DocumentReference): Watch<T | null> 
     });
 }
 
+/** A document that has not changed keeps its identity, so nothing is stored or drawn for it again. */
 export function watchQuery<T>(query: Query): Watch<T[]> {
-  return ({ next, error }) =>
-    onSnapshot(query, WITH_METADATA, {
+  return ({ next, error }) => {
+    const values = new Map<string, T>();
+    return onSnapshot(query, WITH_METADATA, {
       next(snapshot) {
-        if (snapshot.metadata.fromCache) return;
-        next(snapshot.docs.map((document) => fromDocument<T>(document)));
+        for (const { type, doc } of snapshot.docChanges()) {
+          if (type === 'removed') values.delete(doc.id);
+          else values.set(doc.id, fromDocument<T>(doc));
+        }
+        if (!snapshot.metadata.fromCache) next(snapshot.docs.map(({ id }) => values.get(id) as T));
       },
       error: (cause) => error(asRefusal(cause)),
     });
+  };
 }
 
 export function watchInTouch(reference: DocumentReference): Watch<boolean> {

@@ -70,6 +70,8 @@ export function visitData(db: Firestore, institutionId: string): VisitData {
         }),
       ),
 
+    consentsActiveSince: (instant) => watchQuery(ours('consents', ...standingSince(instant))),
+
     consentsOf: (since, patientIds) =>
       watchQuery(ours('consents', where('patientId', 'in', patientIds), ...standingSince(since))),
 

@@ -51,6 +51,7 @@ export interface VisitData {
   checkin: (id: string) => Watch<Checkin | null>;
   /** Resolves with the status that the check-in has afterwards. */
   changeStatus: (change: StatusChange) => Promise<CheckinStatus>;
+  consentsActiveSince: (instant: Instant) => Watch<Consent[]>;
   consentsOf: (since: Instant, patientIds: string[]) => Watch<Consent[]>;
   consentsByName: (since: Instant, prefix: string) => Watch<Consent[]>;
   patient: (id: string) => Watch<Patient | null>;

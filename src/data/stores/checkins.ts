@@ -38,9 +38,13 @@ export function createCheckins(
   function holdPatients(): void {
     const all = lists.flatMap((list) => list.getState().value ?? []);
     const todays = all.filter(({ day }) => day === period.getState().bounds?.today);
+    const inClinic = todays.filter(
+      ({ status }) => status === 'waiting' || status === 'in_progress',
+    );
     releases.forEach((release) => release());
     releases = [
-      charts.hold(todays.map(({ patientId }) => patientId)),
+      charts.hold(inClinic.map(({ patientId }) => patientId)),
+      charts.keep(todays.map(({ patientId }) => patientId)),
       consents.hold(all.map(({ patientId }) => patientId)),
     ];
   }

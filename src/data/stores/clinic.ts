@@ -88,7 +88,7 @@ function createStores(
   const connection = createConnection(scope, clock);
   const institution = createMirror(scope, 'institution', database.institution());
   const period = createPeriod(scope, clock, institution);
-  const consents = createConsents(scope, period);
+  const consents = createConsents(scope, period, clock);
   const charts = createCharts(scope, consents);
   const checkins = createCheckins(scope, { period, consents, charts });
 

@@ -1,7 +1,9 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 import { clinicSees, type Consent } from '../../domain/consent';
 import { MOST_VALUES } from '../../domain/recordSearch';
 import type { Stop } from '../services/watch';
+import { createByPatient } from './byPatient';
+import type { Clock } from './clock';
 import { createHolds, type Hold } from './holds';
 import { keepWatching } from './keepWatching';
 import type { Period } from './period';
@@ -20,27 +22,47 @@ interface Group {
   stop: Stop;
 }
 
-export function createConsents(scope: Scope, period: Period): Consents {
-  const { cache, database, services } = scope;
-  const store = createStore<ConsentsByPatient>(() => cache.get('consents') ?? {});
+export function createConsents(scope: Scope, period: Period, clock: Clock): Consents {
+  const { cache, database } = scope;
+  const error = scope.services.report;
+  const store = createByPatient<Consent | null>(cache, 'consent');
   const groups = new Set<Group>();
+  const arrived = new Set<string>();
+  let held = new Set(Object.keys(store.getState()));
+
+  /** A consent that was asked for and is not in the answer no longer stands. */
+  function take(patientIds: string[], consents: Consent[]): void {
+    const found = new Map(consents.map((consent) => [consent.patientId, consent]));
+    store.setState(Object.fromEntries(patientIds.map((id) => [id, found.get(id) ?? null])));
+  }
 
   function watchGroup(patientIds: string[]): void {
     const watch = period.bounded(({ since }) => database.consentsOf(since, patientIds));
-    const next = (consents: Consent[]): void => {
-      const found = new Map(consents.map((consent) => [consent.patientId, consent]));
-      store.setState(Object.fromEntries(patientIds.map((id) => [id, found.get(id) ?? null])));
-    };
-    groups.add({ patientIds, stop: keepWatching(watch, { next, error: services.report }) });
+    const next = (consents: Consent[]): void => take(patientIds, consents);
+    groups.add({ patientIds, stop: keepWatching(watch, { next, error }) });
   }
 
-  function watchOnly(held: Set<string>): void {
+  /** One listener for all who come from now on, so that a name arrives with its check-in. */
+  function watchArrivals(): Stop {
+    const watch = period.bounded(() => {
+      arrived.clear();
+      return database.consentsActiveSince(clock.now());
+    });
+    const next = (consents: Consent[]): void => {
+      consents.forEach(({ patientId }) => arrived.add(patientId));
+      take([...arrived], consents);
+      watchHeld();
+    };
+    return keepWatching(watch, { next, error });
+  }
+
+  function watchHeld(): void {
     for (const group of groups) {
       if (group.patientIds.some((id) => held.has(id))) continue;
       group.stop();
       groups.delete(group);
     }
-    const watched = new Set([...groups].flatMap(({ patientIds }) => patientIds));
+    const watched = new Set([...arrived, ...[...groups].flatMap(({ patientIds }) => patientIds)]);
     const added = [...held].filter((id) => !watched.has(id));
     while (added.length > 0) watchGroup(added.splice(0, MOST_VALUES));
 
@@ -57,9 +79,15 @@ export function createConsents(scope: Scope, period: Period): Consents {
     }
   }
 
-  store.subscribe((consents) => cache.set('consents', consents));
   period.subscribe(dropLapsed);
+  scope.onClose(watchArrivals());
   scope.onClose(() => groups.forEach(({ stop }) => stop()));
   dropLapsed();
-  return { ...store, hold: createHolds(scope, watchOnly) };
+  return {
+    ...store,
+    hold: createHolds(scope, (nowHeld) => {
+      held = nowHeld;
+      watchHeld();
+    }),
+  };
 }

@@ -45,7 +45,7 @@ export function ReceptionQrScreen({ navigation, route }: ScreenProps<'ReceptionQ
       {route.params?.firstRun && (
         <Button kind="outlined" label={t('qr.goToToday')} onPress={() => navigation.goBack()} />
       )}
-      {isAdmin && !route.params?.firstRun && (
+      {isAdmin && (
         <Button
           kind="text"
           tone="error"
