@@ -1,4 +1,12 @@
-import { collection, onSnapshot, query, where, type Firestore } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  onSnapshot,
+  query,
+  where,
+  type Firestore,
+} from 'firebase/firestore';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PushChannel, PushMessage } from '../../src/data/services/device';
 import type { Stop } from '../../src/data/services/watch';
@@ -22,12 +30,11 @@ export interface StandInPushChannel extends PushChannel {
 export function standInPushChannel(backstage: Firestore, token: string): StandInPushChannel {
   const tray = createStore<{ pushes: ArrivedPush[] }>(() => ({ pushes: [] }));
   const handlers = new Set<(message: PushMessage) => void>();
-  const seen = new Set<string>();
   let stop: Stop | undefined;
 
   function receive(push: ArrivedPush): void {
-    if (seen.has(push.id)) return;
-    seen.add(push.id);
+    // Taken off the server once it has arrived, as a push network does.
+    deleteDoc(doc(backstage, 'devPushes', push.id)).catch(console.error);
     tray.setState(({ pushes }) => ({ pushes: [push, ...pushes] }));
     handlers.forEach((handler) => handler({ data: push.data, tapped: false }));
   }
@@ -42,7 +49,11 @@ export function standInPushChannel(backstage: Firestore, token: string): StandIn
       stop?.();
       stop = onSnapshot(
         query(collection(backstage, 'devPushes'), where('token', '==', token)),
-        ({ docs }) => docs.forEach((document) => receive(fromDocument(document))),
+        (snapshot) => {
+          for (const change of snapshot.docChanges()) {
+            if (change.type === 'added') receive(fromDocument(change.doc));
+          }
+        },
       );
       return Promise.resolve({ platform: 'android', token });
     },

@@ -1,5 +1,10 @@
 import { createHash } from 'node:crypto';
-import { FieldValue, Timestamp, type DocumentReference } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  Timestamp,
+  type DocumentReference,
+  type DocumentSnapshot,
+} from 'firebase-admin/firestore';
 import { Refusal } from '../../src/domain/refusal';
 import { read } from './documents';
 import { db } from './firebase';
@@ -11,15 +16,19 @@ export interface RateLimit {
   windowMs: number;
 }
 
-function counter(limit: RateLimit, subject: string): DocumentReference {
+export function counter(limit: RateLimit, subject: string): DocumentReference {
   const window = Math.floor(Date.now() / limit.windowMs);
   const hashed = createHash('sha256').update(subject).digest('hex');
   return db.doc(`rateLimits/${hashed}_${limit.name}_${window}`);
 }
 
-export async function refuseOverLimit(limit: RateLimit, subject: string): Promise<void> {
-  const attempts = read<{ count: number }>(await counter(limit, subject).get());
+export function refuseIfFull(limit: RateLimit, counted: DocumentSnapshot | undefined): void {
+  const attempts = read<{ count: number }>(counted);
   if (attempts && attempts.count >= limit.max) throw new Refusal('too-many-attempts');
+}
+
+export async function refuseOverLimit(limit: RateLimit, subject: string): Promise<void> {
+  refuseIfFull(limit, await counter(limit, subject).get());
 }
 
 export async function countAttempt(limit: RateLimit, subject: string): Promise<void> {

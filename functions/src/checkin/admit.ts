@@ -1,18 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { ResponseOf } from '../../../src/domain/api';
-import type { Checkin, CheckinToken } from '../../../src/domain/checkin';
+import type { Checkin } from '../../../src/domain/checkin';
 import { consentId, searchableIdentity, type Consent } from '../../../src/domain/consent';
-import type { Instant } from '../../../src/domain/day';
+import { MINUTE_MS, type Instant } from '../../../src/domain/day';
 import type { Institution } from '../../../src/domain/institution';
 import type { Patient } from '../../../src/domain/patient';
 import { Refusal } from '../../../src/domain/refusal';
 import { dayOf } from '../../../src/domain/timeZone';
 import { read, readAll, readOrRefuse, toDocument } from '../documents';
 import { db } from '../firebase';
+import { counter, refuseIfFull, type RateLimit } from '../rateLimit';
+import type { KnownToken } from './tokens';
+
+export const FAILED_SCANS: RateLimit = { name: 'check-in', max: 10, windowMs: 10 * MINUTE_MS };
 
 interface Scan {
-  token: CheckinToken;
+  token: KnownToken;
   patientId: string;
   ownerUid: string;
   at: Instant;
@@ -25,11 +29,15 @@ export function admit({ token, patientId, ownerUid, at }: Scan): Promise<Respons
   const consentRef = db.doc(`consents/${consentId(institutionId, patientId)}`);
 
   return db.runTransaction(async (transaction) => {
-    const [institutionDoc, patientDoc, consentDoc] = await transaction.getAll(
+    const [failures, tokenDoc, institutionDoc, patientDoc, consentDoc] = await transaction.getAll(
+      counter(FAILED_SCANS, ownerUid),
+      db.doc(`checkinTokens/${token.id}`),
       db.doc(`institutions/${institutionId}`),
       db.doc(`patients/${patientId}`),
       consentRef,
     );
+    refuseIfFull(FAILED_SCANS, failures);
+    if (!tokenDoc?.get('active')) throw new Refusal('bad-token');
     const patient = read<Patient>(patientDoc);
     if (patient?.ownerUid !== ownerUid) throw new Refusal('not-your-patient');
 

@@ -34,7 +34,15 @@ export async function replaceToken(institutionId: string): Promise<void> {
   });
 }
 
-export async function findActiveToken(scanned: string): Promise<CheckinToken | undefined> {
-  if (!TOKEN.test(scanned)) return undefined;
-  return readAll<CheckinToken>(await activeTokens().where('token', '==', scanned).get())[0];
+/** Whose token it is never changes. Whether it is still active is for the check-in to read. */
+export type KnownToken = Pick<CheckinToken, 'id' | 'institutionId'>;
+
+const known = new Map<string, KnownToken>();
+
+export async function findToken(scanned: string): Promise<KnownToken | undefined> {
+  if (TOKEN.test(scanned) && !known.has(scanned)) {
+    const [token] = readAll<CheckinToken>(await activeTokens().where('token', '==', scanned).get());
+    if (token) known.set(scanned, token);
+  }
+  return known.get(scanned);
 }
