@@ -408,6 +408,7 @@ series:
     when: { products: [abrysvo] }
     limits:
       - { severity: block, minAge: 10 years }
+      - { severity: warn, minAge: 18 years }
       - { severity: warn, minAge: 60 years, when: { sexes: [male] } }
       - { severity: warn, minInterval: 24 weeks }
     doses:

@@ -60,13 +60,12 @@ function startFits({ course, counted: [first] }: Replay, chart: Chart): boolean 
 
 /** A back-dated dose must not make a later one come too soon after it, or be one too many. */
 function checkAgainstLater(chart: Chart, dose: Dose, later: Dose, antigen: string): Objection[] {
-  const wasExtra = checkAgainstEarlier(chart, later, antigen).some(
-    ({ finding }) => finding.kind === 'series-complete',
-  );
+  const had = checkAgainstEarlier(chart, later, antigen).map(({ finding }) => finding.kind);
   return checkAgainstEarlier(withDose(chart, dose), later, antigen).flatMap((objection) => {
     const { finding } = objection;
-    if (finding.kind === 'series-complete') return wasExtra ? [] : [objection];
-    if (finding.kind !== 'too-soon' || finding.otherDate !== dose.date) return [];
+    if (finding.kind === 'series-complete') return had.includes(finding.kind) ? [] : [objection];
+    if (finding.kind !== 'too-soon') return [];
+    if (finding.otherDate !== dose.date && had.includes(finding.kind)) return [];
     const { severity, antigens, gapDays, neededDays } = finding;
     const gap = { otherDate: later.date, gapDays, neededDays };
     const tooClose: ScheduleFinding = { kind: 'too-close-to-later', severity, antigens, ...gap };

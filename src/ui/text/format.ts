@@ -54,9 +54,13 @@ export function dotted(...parts: (string | false | null | undefined)[]): string 
   return parts.filter(Boolean).join(' · ');
 }
 
+function onOneLine(words: string): string {
+  return words.replaceAll(' ', '\u00a0');
+}
+
 export function createFormat({ t, language, timeZone, today, catalog, staff }: Setting): Format {
   const write = (day: Day, pattern: string): string =>
-    formatDate(parseISO(day), pattern, { locale: LOCALES[language] });
+    onOneLine(formatDate(parseISO(day), pattern, { locale: LOCALES[language] }));
   const isThisYear = (day: Day): boolean => day.slice(0, 4) === today.slice(0, 4);
 
   const format: Format = {
@@ -84,7 +88,8 @@ export function createFormat({ t, language, timeZone, today, catalog, staff }: S
       identity
         ? format.name(identity)
         : t('record.byReference', { reference: recordReference(recordId) }),
-    named: ({ name, nameJa }) => (language === 'ja' ? nameJa : name),
+    named: ({ name, nameJa }) =>
+      language === 'ja' ? nameJa : name.replace(/\(.{1,16}\)/, onOneLine),
     product(id) {
       const product = productById(catalog.products, id);
       return product ? format.named(product) : t('products.unknown');

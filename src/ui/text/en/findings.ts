@@ -19,7 +19,7 @@ export const findings = {
       },
       'too-close-to-later': {
         title: 'Too close to a later dose',
-        text: 'Another dose is recorded {{gap}} later, on {{day}}. The rule needs {{needed}}.',
+        text: 'With this one counted, the dose of {{day}} has a gap of {{gap}}. The rule needs {{needed}}.',
       },
       'live-spacing': {
         title: 'Too close to another live vaccine',

@@ -15,11 +15,11 @@ export const findings = {
       },
       'too-soon': {
         title: '{{otherDoseNumber}}回目からの間隔が不足',
-        text: '{{otherDoseNumber}}回目は{{gap}}前の{{day}}です。{{needed}}後以降に接種してください。',
+        text: '{{otherDoseNumber}}回目は{{gap}}前の{{day}}です。日付の差は{{needed}}以上必要です。',
       },
       'too-close-to-later': {
         title: '後の接種との間隔が不足',
-        text: '{{gap}}後の{{day}}に別の接種があります。日付の差は{{needed}}以上必要です。',
+        text: 'この接種を数えると、{{day}}の接種までの日付の差は{{gap}}です。{{needed}}以上必要です。',
       },
       'live-spacing': {
         title: '生ワクチンどうしの間隔が不足',

@@ -84,7 +84,7 @@ export const vaccination = {
     title: '接種',
     vaccine: 'ワクチン',
     thisDose: '今回の接種',
-    pack: 'ロット {{lot}} · 期限 {{expiry}}',
+    pack: 'ロット {{lot}}\n期限 {{expiry}}',
     number: '{{number}}回目',
     ofProduct: '{{product}} {{number}}回目',
     recentLots: '最近のロット',
