@@ -45,6 +45,8 @@ module.exports = {
     {
       ...everywhere,
       displayName: 'device',
+      // Sentry starts timers as it loads, and never stops them.
+      fakeTimers: { enableGlobally: true, advanceTimers: true },
       preset: 'jest-expo',
       testMatch: ['<rootDir>/test/device/**/*.test.ts?(x)'],
       resolver: '<rootDir>/test/jest/resolver.js',

@@ -21,6 +21,7 @@ export async function startExpo(
   port: number,
   reach: 'localhost' | 'lan',
   name: string,
+  env: Record<string, string> = {},
 ): Promise<ChildProcess> {
   const logName = `expo-${name}.log`;
   const log = openSync(path.join(ROOT, logName), 'w');
@@ -35,7 +36,7 @@ export async function startExpo(
   ];
   const expo = startProgram(process.execPath, args, {
     cwd: path.join(ROOT, 'dev'),
-    env: { ...process.env, ...QUIET_EXPO },
+    env: { ...process.env, ...QUIET_EXPO, ...env },
     stdio: ['ignore', log, log],
   });
   if (!(await becomesReady(expo, () => buildPreview(`http://${LOOPBACK}:${port}`)))) {
@@ -56,6 +57,7 @@ async function buildPreview(address: string): Promise<boolean> {
 /** Serves the preview on a free port, where `openPreview` finds it. */
 export async function startPreview(name: string): Promise<void> {
   const port = await freePort();
-  await startExpo(port, 'localhost', name);
+  // As in CI, where Metro watches no files and so never reloads the page.
+  await startExpo(port, 'localhost', name, { CI: 'true' });
   process.env.VIALMARK_PREVIEW = `http://${LOOPBACK}:${port}`;
 }

@@ -18,7 +18,7 @@ import type { FollowUp } from '../../src/domain/notice';
 import type { Patient } from '../../src/domain/patient';
 import type { Product } from '../../src/domain/product';
 
-/** What docs/patient-app.md promises a patient app, used as any signed-in client could. */
+/** What docs/patient-app.md promises a patient app, used by an ordinary signed-in client. */
 export interface PatientContract {
   patients: Watch<Patient[]>;
   consents: Watch<Consent[]>;

@@ -51,6 +51,7 @@ export class Guide {
   /** Waits for a text, then captures the screen at both sizes, dark and light. */
   async capture(name: string, text: string): Promise<void> {
     await this.see(text);
+    await this.page.mouse.move(0, 0);
     for (const size of SIZES) {
       await this.page.setViewportSize(size);
       for (const colorScheme of ['light', 'dark'] as const) {

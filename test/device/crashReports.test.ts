@@ -2,10 +2,6 @@ import * as Sentry from '@sentry/react-native';
 import { startCrashReports } from '../../src/data/device/crashReports';
 import { Refusal } from '../../src/domain/refusal';
 
-// The SDK leaves timers running even after it is closed.
-jest.useFakeTimers({ advanceTimers: true });
-afterAll(() => jest.useRealTimers());
-
 const mockSent: string[] = [];
 
 // The real SDK, with only its last step, the network, replaced.

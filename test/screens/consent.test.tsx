@@ -6,7 +6,7 @@ import { createEarlierDose, createVisit, daysAgo } from '../../dev/fixtures/visi
 import { db } from '../../functions/src/firebase';
 import { consentId } from '../../src/domain/consent';
 import { DAY_MS } from '../../src/domain/day';
-import { find, launchAs, scan, text } from '../support/app';
+import { find, launchAs, scan, tap, text } from '../support/app';
 import { eventually } from '../support/server';
 import {
   openPatient,

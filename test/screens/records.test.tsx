@@ -128,3 +128,17 @@ test("another clinic's administrator sees the dose in the history, and cannot op
   expect(await text(/Another clinic$/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Another clinic/ })).toBeNull();
 });
+
+test('the record of a patient who is no longer seen does not tell their age through a finding', async () => {
+  const visit = await createVisit(await createClinic(), {}, { at: Date.now() - 200 * DAY_MS });
+  const late = { severity: 'warn', maxAge: { years: 1 }, lastDay: '2020-03-16' } as const;
+  await createRecord(visit, {
+    findings: [{ ...late, kind: 'too-old', antigens: ['hepatitis-b'] }],
+  });
+  await launchAs(visit.clinic.nurse);
+
+  await tap('Records', /^Record \w{4}-/);
+
+  expect(await text('Warning: Past the age limit')).toBeOnTheScreen();
+  expect(screen.queryByText(/2020/)).toBeNull();
+});

@@ -57,7 +57,9 @@ export function startPasskeyRegistration(relyingParty: RelyingParty): HttpsFunct
 export function addPasskey(relyingParty: RelyingParty): HttpsFunction {
   return callable<'addPasskey'>(requestSchema, async ({ challengeId, response, name }, caller) => {
     const { id: uid } = await requireActiveStaff(requireUid(caller));
-    const sessionAt = (caller.auth?.token.auth_time ?? 0) * 1000;
+    // A custom token can be held back for an hour, so its session dates from when it was made.
+    const token = caller.auth?.token;
+    const sessionAt = Number(token?.mintedAt ?? (token?.auth_time ?? 0) * 1000);
     if (sessionAt < (await sessionsValidSince(uid))) throw new Refusal('signed-out');
 
     const challenge = await spendChallenge(challengeId, uid);

@@ -33,8 +33,8 @@ export function issueToken(relyingParty: RelyingParty): HttpsFunction {
         'passkey' in request
           ? await verifyPasskey(relyingParty, request.passkey)
           : await redeemInvitation(request.invitation);
-      // Claims inside the token would outlast a change of role, so it carries none.
-      return { token: await auth.createCustomToken(uid) };
+      // A role inside the token would outlast a change of role, so it carries only its age.
+      return { token: await auth.createCustomToken(uid, { mintedAt: Date.now() }) };
     } catch (error) {
       if (error instanceof Refusal) await countAttempt(limit, network);
       throw error;

@@ -26,6 +26,7 @@ export function noticeData(db: Firestore, institutionId: string): NoticeData {
   return {
     deliveries: (most) =>
       watchQuery(ours('noticeDeliveries', orderBy('deliveredAt', 'desc'), limit(most))),
+    unreadDeliveries: () => watchQuery(ours('noticeDeliveries', where('readAt', '==', null))),
     notice: (id) => watchDocument(doc(db, 'notices', id)),
     markRead(noticeId) {
       const delivery = doc(db, 'noticeDeliveries', `${noticeId}_${institutionId}`);

@@ -76,6 +76,7 @@ export interface FollowUpCounts {
 export interface NoticeData {
   /** Newest first. */
   deliveries: (limit: number) => Watch<NoticeDelivery[]>;
+  unreadDeliveries: () => Watch<NoticeDelivery[]>;
   notice: (id: string) => Watch<Notice | null>;
   markRead: (noticeId: string) => Promise<void>;
   followUps: (noticeId: string, limit: number) => Watch<FollowUp[]>;

@@ -16,10 +16,7 @@ interface Chart {
 
 /** Profiles and histories by patient id, for held patients whom the clinic sees. */
 export interface Charts extends StoreApi<Record<string, Chart>> {
-  /** Keeps these charts live. */
   hold: Hold;
-  /** Fetches these charts once, and keeps them without a listener. */
-  keep: Hold;
   /** Takes in a dose that the server has stored, in case the network drops before it says so. */
   addDose: (patientId: string, entry: HistoryEntry) => void;
 }
@@ -28,18 +25,10 @@ export function createCharts(scope: Scope, consents: Consents): Charts {
   const { cache, database, services } = scope;
   const store = createByPatient<Chart>(cache, 'chart');
   const watches = new Map<string, Stop[]>();
-  let held = new Set<string>();
-  let kept = new Set(Object.keys(store.getState()));
-
-  function needsListener(patientId: string): boolean {
-    const chart = store.getState()[patientId];
-    return held.has(patientId) || !chart?.patient || !chart.history;
-  }
+  let held = new Set(Object.keys(store.getState()));
 
   function merge(patientId: string, part: Chart): void {
-    const chart = { ...store.getState()[patientId], ...part };
-    store.setState({ [patientId]: chart });
-    if (!needsListener(patientId)) stopWatching(patientId);
+    store.setState((charts) => ({ [patientId]: { ...charts[patientId], ...part } }));
   }
 
   function watch(id: string): void {
@@ -50,25 +39,18 @@ export function createCharts(scope: Scope, consents: Consents): Charts {
     ]);
   }
 
-  function stopWatching(patientId: string): void {
+  function forget(patientId: string): void {
     watches.get(patientId)?.forEach((stop) => stop());
     watches.delete(patientId);
-  }
-
-  function forget(patientId: string): void {
-    stopWatching(patientId);
     const { [patientId]: forgotten, ...others } = store.getState();
     store.setState(others, true);
   }
 
   function watchWanted(): void {
-    const wanted = [...new Set([...held, ...kept])].filter((id) => consents.getState()[id]);
+    const wanted = [...held].filter((id) => consents.getState()[id]);
     const present = new Set([...watches.keys(), ...Object.keys(store.getState())]);
     [...present].filter((id) => !wanted.includes(id)).forEach(forget);
-    for (const id of wanted) {
-      if (!needsListener(id)) stopWatching(id);
-      else if (!watches.has(id)) watch(id);
-    }
+    wanted.filter((id) => !watches.has(id)).forEach(watch);
   }
 
   consents.subscribe(watchWanted);
@@ -77,10 +59,6 @@ export function createCharts(scope: Scope, consents: Consents): Charts {
     ...store,
     hold: createHolds(scope, (nowHeld) => {
       held = nowHeld;
-      watchWanted();
-    }),
-    keep: createHolds(scope, (nowKept) => {
-      kept = nowKept;
       watchWanted();
     }),
     addDose(patientId, entry) {

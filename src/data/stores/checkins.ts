@@ -38,13 +38,9 @@ export function createCheckins(
   function holdPatients(): void {
     const all = lists.flatMap((list) => list.getState().value ?? []);
     const todays = all.filter(({ day }) => day === period.getState().bounds?.today);
-    const inClinic = todays.filter(
-      ({ status }) => status === 'waiting' || status === 'in_progress',
-    );
     releases.forEach((release) => release());
     releases = [
-      charts.hold(inClinic.map(({ patientId }) => patientId)),
-      charts.keep(todays.map(({ patientId }) => patientId)),
+      charts.hold(todays.map(({ patientId }) => patientId)),
       consents.hold(all.map(({ patientId }) => patientId)),
     ];
   }

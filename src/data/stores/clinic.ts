@@ -38,6 +38,7 @@ interface Stores extends Records {
   checkins: Checkins;
   statusChanges: StatusChanges;
   deliveries: PagedMirror<NoticeDelivery>;
+  unreadDeliveries: Mirror<NoticeDelivery[]>;
   push: Push;
 }
 
@@ -107,6 +108,7 @@ function createStores(
     statusChanges: createStatusChanges(scope, { queue: changes, connection, checkins }),
     ...createRecords(scope, { queue: records, connection, consents, charts }),
     deliveries: createPagedMirror(scope, 'notices', database.deliveries),
+    unreadDeliveries: createMirror(scope, 'unread-notices', database.unreadDeliveries()),
     push: createPush(scope, connection),
   };
 }

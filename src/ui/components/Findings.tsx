@@ -11,9 +11,11 @@ const CURED_BY_WAITING: Finding['kind'][] = ['too-young', 'too-soon', 'live-spac
 interface Props {
   findings: Finding[];
   earliestDate?: Day | null;
+  /** For a patient who is no longer seen: the details would tell their age and other doses. */
+  titlesOnly?: boolean;
 }
 
-export function Findings({ findings, earliestDate }: Props): ReactNode {
+export function Findings({ findings, earliestDate, titlesOnly }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const firstToWait = findings.find(({ kind }) => CURED_BY_WAITING.includes(kind));
@@ -28,7 +30,7 @@ export function Findings({ findings, earliestDate }: Props): ReactNode {
         key={findingKey(finding)}
         tone={finding.severity === 'block' ? 'error' : 'warning'}
         title={t(`finding.${finding.severity}`, { title })}
-        text={when ? `${text}\n${when}` : text}
+        text={titlesOnly ? undefined : [text, when].filter(Boolean).join('\n')}
       />
     );
   });

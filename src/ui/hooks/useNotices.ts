@@ -13,7 +13,7 @@ export function useDeliveries(): Loaded<NoticeDelivery[]> {
 }
 
 export function useUnreadDeliveries(): NoticeDelivery[] {
-  return useDeliveries().value?.filter(({ readAt }) => readAt === null) ?? [];
+  return useStore(useClinic().unreadDeliveries).value ?? [];
 }
 
 export function useNotice(id: string): Loaded<Notice | null> {

@@ -28,6 +28,7 @@ export function ListScreen<T extends { id: string }>(props: Props<T>): ReactNode
           <Animated.View entering={FadeIn}>{props.renderItem(item, index)}</Animated.View>
         )}
         ListHeaderComponent={<Column gap="l">{props.header}</Column>}
+        ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={<View>{props.empty}</View>}
         onEndReached={props.onEndReached}
         onEndReachedThreshold={0.5}
@@ -49,5 +50,6 @@ export function ListScreen<T extends { id: string }>(props: Props<T>): ReactNode
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  header: { marginBottom: space.xs },
   content: { gap: space.m, padding: space.gutter, paddingTop: space.l },
 });

@@ -52,10 +52,10 @@ export function TextField(props: TextFieldProps): ReactNode {
 const styles = StyleSheet.create({
   input: { fontSize: typeScale.body.fontSize },
   outline: { borderRadius: radius.control },
-  content: { minHeight: TOUCH, letterSpacing: 0, fontFamily: 'System' },
+  content: { minHeight: TOUCH, minWidth: 0, letterSpacing: 0, fontFamily: 'System' },
   multiline: { minHeight: 80, paddingTop: space.m, paddingBottom: space.m },
-  besideIcon: { paddingLeft: TOUCH - space.xs },
-  besideEnd: { paddingRight: TOUCH },
+  besideIcon: { marginLeft: space.xl + space.xs },
+  besideEnd: { marginRight: space.xxl },
   adornment: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
   icon: { left: space.l, pointerEvents: 'none' },
   end: { right: 0 },

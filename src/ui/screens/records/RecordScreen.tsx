@@ -53,17 +53,17 @@ function RecordDetail({ record }: { record: SavedRecord }): ReactNode {
       <DoseFacts dose={record} fields={DOSE_FIELDS}>
         <FactRow label={t('record.reference')} value={recordReference(record.id)} />
       </DoseFacts>
-      {stored && <RuleCheck record={stored} />}
+      {stored && <RuleCheck record={stored} seen={Boolean(consent)} />}
       {stored && <Revisions record={stored} />}
     </Screen>
   );
 }
 
-function RuleCheck({ record }: { record: VaccinationRecord }): ReactNode {
+function RuleCheck({ record, seen }: { record: VaccinationRecord; seen: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
     <Section title={t('record.ruleCheck')}>
-      <Findings findings={record.findings} />
+      <Findings findings={record.findings} titlesOnly={!seen} />
       <RuledCard>
         {record.findings.length === 0 && (
           <FactRow label={t('record.findings')} value={t('record.noFindings')} />

@@ -14,7 +14,7 @@ const STYLE = `
     overflow-wrap: anywhere }
   h1 { font-size: 8vw; line-height: 1.3 }
   .how { font-size: 2.8vw; color: ${LIGHT.secondText} }
-  svg { display: block; width: 54vw; margin: 4vw auto; border: 0.6vw solid ${LIGHT.accent.ink};
+  svg { display: block; width: 50vw; margin: 4vw auto; border: 0.6vw solid ${LIGHT.accent.ink};
     border-radius: 4vw }
   section { padding: 3vw 4vw; border: 0.2vw solid ${LIGHT.rule}; border-radius: 2vw; text-align: left }
   h2 { font-size: 2.7vw }
