@@ -1,3 +1,4 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { Refusal } from '../../src/domain/refusal';
 import { isMember, type Member, type Staff } from '../../src/domain/staff';
 import type { Caller } from './callable';
@@ -9,20 +10,35 @@ export function requireUid(caller: Caller): string {
   return caller.auth.uid;
 }
 
-/** An ID token outlives a suspension, so the staff document has the last word. */
-export async function requireActiveStaff(uid: string): Promise<Staff> {
-  const staff = read<Staff>(await db.collection('staff').doc(uid).get());
+/** Who an ID token says the caller is. It outlives a suspension, so it is never trusted alone. */
+export type Claimed = Pick<Member, 'id' | 'institutionId'>;
+
+export function claimedBy(caller: Caller): Claimed {
+  return { id: requireUid(caller), institutionId: String(caller.auth?.token.institutionId) };
+}
+
+function activeStaff(staffDoc: DocumentSnapshot | undefined): Staff {
+  const staff = read<Staff>(staffDoc);
   if (!staff) throw new Refusal('not-allowed');
   if (!staff.active) throw new Refusal('suspended');
   return staff;
 }
 
-export async function requireMember(caller: Caller): Promise<Member> {
-  const staff = await requireActiveStaff(requireUid(caller));
-  if (!isMember(staff) || caller.auth?.token.institutionId !== staff.institutionId) {
+export function confirmMember(claimed: Claimed, staffDoc: DocumentSnapshot | undefined): Member {
+  const staff = activeStaff(staffDoc);
+  if (!isMember(staff) || claimed.institutionId !== staff.institutionId) {
     throw new Refusal('not-allowed');
   }
   return staff;
+}
+
+export async function requireActiveStaff(uid: string): Promise<Staff> {
+  return activeStaff(await db.collection('staff').doc(uid).get());
+}
+
+export async function requireMember(caller: Caller): Promise<Member> {
+  const claimed = claimedBy(caller);
+  return confirmMember(claimed, await db.collection('staff').doc(claimed.id).get());
 }
 
 export async function requireAdmin(caller: Caller): Promise<Member> {

@@ -20,7 +20,7 @@ export const editRecord = callable<'editRecord'>(recordEditSchema, async (edit, 
     const before = await readRevisable(transaction, edit.id, member);
     if (before.revision !== edit.revision) throw new Refusal('changed-meanwhile');
     if (before.staffId !== edit.staffId) await requireColleagues(member, [edit.staffId]);
-    const visit = await readVisit(transaction, member.institutionId, { ...before, ...edit });
+    const visit = await readVisit(transaction, member, { ...before, ...edit });
     const after = checkedEdit(before, edit, visit);
     revise(transaction, { before, after, reason: edit.reason, member });
   });

@@ -9,8 +9,9 @@ import type { Patient } from '../../../src/domain/patient';
 import { productById } from '../../../src/domain/product';
 import type { DoseDetails, VaccinationRecord } from '../../../src/domain/record';
 import { Refusal } from '../../../src/domain/refusal';
-import type { Member, Staff } from '../../../src/domain/staff';
+import type { Staff } from '../../../src/domain/staff';
 import { dayOf } from '../../../src/domain/timeZone';
+import { confirmMember, type Claimed } from '../access';
 import { loadCatalog } from '../catalog/loadCatalog';
 import { read, readAll, readOrRefuse } from '../documents';
 import { db } from '../firebase';
@@ -28,11 +29,13 @@ export interface Visit {
 /** Reads all that bears on a dose, in as few trips as can be. The history leaves the dose out. */
 export async function readVisit(
   transaction: Transaction,
-  institutionId: string,
+  claimed: Claimed,
   dose: DoseDetails & Pick<VaccinationRecord, 'id' | 'patientId' | 'checkinId'>,
 ): Promise<Visit> {
+  const { institutionId } = claimed;
   const [documents, history, recalls, catalog] = await Promise.all([
     transaction.getAll(
+      db.doc(`staff/${claimed.id}`),
       db.doc(`institutions/${institutionId}`),
       db.doc(`patients/${dose.patientId}`),
       db.doc(`consents/${consentId(institutionId, dose.patientId)}`),
@@ -44,7 +47,9 @@ export async function readVisit(
     db.collection('recalledLots').where('productId', '==', dose.productId).get(),
     loadCatalog(),
   ]);
-  const [institutionDoc, patientDoc, consentDoc, checkinDoc, recordDoc] = documents;
+  const [staffDoc, institutionDoc, patientDoc, consentDoc, checkinDoc, recordDoc] = documents;
+  // The caller is confirmed here, which saves a round trip.
+  confirmMember(claimed, staffDoc);
   const consent = read<Consent>(consentDoc);
   if (!consent) throw new Refusal('no-checkin');
   const product = productById(catalog.products, dose.productId);
@@ -82,7 +87,7 @@ export function accessOf(consent: Consent, institution: Institution): Access {
 }
 
 /** A suspended colleague still counts: the dose may have been given before the suspension. */
-export async function requireColleagues(member: Member, staffIds: string[]): Promise<void> {
+export async function requireColleagues(member: Claimed, staffIds: string[]): Promise<void> {
   for (const id of new Set(staffIds.filter((staffId) => staffId !== member.id))) {
     const colleague = read<Staff>(await db.doc(`staff/${id}`).get());
     if (colleague?.institutionId !== member.institutionId) throw new Refusal('invalid');

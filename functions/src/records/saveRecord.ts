@@ -9,9 +9,8 @@ import {
 } from '../../../src/domain/record';
 import { recordDraftSchema } from '../../../src/domain/recordSchemas';
 import { isKeepable, Refusal } from '../../../src/domain/refusal';
-import type { Member } from '../../../src/domain/staff';
 import { optionalReasonSchema } from '../../../src/domain/validation';
-import { requireMember } from '../access';
+import { claimedBy, type Claimed } from '../access';
 import { callable } from '../callable';
 import { toDocument } from '../documents';
 import { db } from '../firebase';
@@ -22,25 +21,26 @@ import { writeRecord } from './writeRecord';
 const requestSchema = recordDraftSchema.shape({ keepReason: optionalReasonSchema });
 
 export const saveRecord = callable<'saveRecord'>(requestSchema, async (request, caller) =>
-  saveDose(request, await requireMember(caller)),
+  saveDose(request, claimedBy(caller)),
 );
 
 /** Checks a dose and stores it under the id that the phone chose. A repeat stores nothing. */
-export async function saveDose(
+export function saveDose(
   request: RequestOf<'saveRecord'>,
-  member: Member,
+  member: Claimed,
 ): Promise<VaccinationRecord> {
-  await requireColleagues(member, [request.staffId, request.createdBy]);
   return db.runTransaction((transaction) => checkAndStore(transaction, request, member));
 }
 
 async function checkAndStore(
   transaction: Transaction,
   request: RequestOf<'saveRecord'>,
-  { id: uploadedBy, institutionId }: Member,
+  member: Claimed,
 ): Promise<VaccinationRecord> {
   const { keepReason, acknowledged, ...draft } = request;
-  const visit = await readVisit(transaction, institutionId, draft);
+  const { id: uploadedBy, institutionId } = member;
+  const visit = await readVisit(transaction, member, draft);
+  await requireColleagues(member, [draft.staffId, draft.createdBy]);
   const { checkin, stored } = visit;
   if (checkin?.institutionId !== institutionId || checkin.patientId !== draft.patientId) {
     throw new Refusal('no-checkin');
