@@ -1,6 +1,7 @@
 import { ValidationError } from 'yup';
 import { ageInMonths } from './age';
 import { checkDose, type DoseCheck, type DoseFacts } from './checkDose';
+import { lotSchema } from './lot';
 import { productById, type Product } from './product';
 import type { DoseDetails } from './record';
 import { doseDetailsSchema } from './recordSchemas';
@@ -37,7 +38,9 @@ export function fillForm(given: Partial<DoseValues>, facts: FormFacts): FilledFo
   } = given;
   const known = { productId, lot, expiry, date, staffId };
   const product = productById(facts.catalog.products, productId);
-  const check = product && checkDose({ ...facts, product, lot, expiry: expiry || null, date });
+  // The lot as it will be saved, so that the server finds the very warnings that were on screen.
+  const pack = { lot: lotSchema.cast(lot), expiry: expiry || null };
+  const check = product && checkDose({ ...facts, ...pack, product, date });
 
   // A route or site that was chosen for another product gives way to this one's.
   const route = product?.routes.find((one) => one === given.route) ?? product?.route ?? 'sc';

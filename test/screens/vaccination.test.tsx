@@ -111,6 +111,20 @@ test('a reason does not cover a warning that appears after it was written', asyn
   expect(await recordsOf(visit)).toEqual([]);
 });
 
+test('a reason for a warning about a lot typed in full width is accepted by the server', async () => {
+  const lot = aLot();
+  await recall(PRODUCTS.hepatitisB, lot);
+  await startVaccination(await waitingPatient());
+  await scan(packOf(PRODUCTS.hepatitisB));
+
+  await tap('Correct product, lot or expiry');
+  await fill('Lot', `${lot}２１Ｘ`);
+  await fill('Override reason', 'The label shows another lot');
+  await tap('Save');
+
+  expect(await text('Not sent')).toBeOnTheScreen();
+});
+
 test('a phone with no room left says so, and keeps the form', async () => {
   const { services, did } = await startVaccination(await waitingPatient());
   await scan(packOf(PRODUCTS.hepatitisB));
