@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { readTypedDay } from '../../src/domain/recordSearch';
+import { readTypedDay } from '../../src/domain/typedDay';
 import { Button } from '../../src/ui/primitives/Button';
 import { Sheet } from '../../src/ui/primitives/Sheet';
 import { TextField } from '../../src/ui/primitives/TextField';

@@ -1,3 +1,5 @@
+import { searchKey } from './typedText';
+
 export const ROUTES = ['sc', 'im', 'id', 'oral', 'nasal', 'percutaneous'] as const;
 export type Route = (typeof ROUTES)[number];
 
@@ -31,4 +33,12 @@ export function productById(products: Product[], id: string): Product | undefine
 
 export function productByGtin(products: Product[], gtin: string): Product | undefined {
   return products.find((product) => product.gtins.includes(gtin));
+}
+
+export function searchProducts(products: Product[], text: string): Product[] {
+  const words = text.split(/\s+/).map(searchKey);
+  return products.filter(({ name, nameJa, maker, antigen }) => {
+    const known = searchKey([name, nameJa, maker, ...antigen].join('|'));
+    return words.every((word) => known.includes(word));
+  });
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { searchProducts } from '../../domain/recordSearch';
+import { searchProducts } from '../../domain/product';
 import { useCatalog } from '../hooks/useClinic';
 import { useFormat } from '../hooks/useFormat';
 import { Badge } from '../primitives/Badge';

@@ -1,14 +1,14 @@
 import { isDay, type Day } from '../../../../src/domain/day';
 import { isGtin } from '../../../../src/domain/gs1/gtin';
 import type { Sex } from '../../../../src/domain/patient';
+import { readYearFirst } from '../../../../src/domain/typedDay';
 import { bareCode, toAscii } from '../../../../src/domain/typedText';
 
 /** What is wrong with one value. Whoever reads the file adds where it stands. */
 export class BadValue extends Error {}
 
-const YEAR_FIRST =
-  /^(\d{4})\s*[-/.年]\s*(\d{1,2})\s*[-/.月]\s*(\d{1,2})日?(?:[ T]0?0:00(?::00)?)?$/;
-const EIGHT_DIGITS = /^(\d{4})(\d{2})(\d{2})$/;
+/** What a spreadsheet may add to a date. */
+const MIDNIGHT = /[ T]0?0:00(:00)?$/;
 
 export function asText(cell: string): string {
   if (!cell) throw new BadValue('is empty');
@@ -23,10 +23,8 @@ export function asId(cell: string): string {
 
 /** The year must come first: 01/02/2026 means one day in London and another in New York. */
 export function asDay(cell: string): Day {
-  const typed = toAscii(asText(cell));
-  const [, year, month = '', date = ''] = YEAR_FIRST.exec(typed) ?? EIGHT_DIGITS.exec(typed) ?? [];
-  if (!year) throw new BadValue(`"${cell}" is not a date with the year first, like 2026-06-15`);
-  const day = `${year}-${month.padStart(2, '0')}-${date.padStart(2, '0')}`;
+  const day = readYearFirst(toAscii(asText(cell)).replace(MIDNIGHT, ''));
+  if (!day) throw new BadValue(`"${cell}" is not a date with the year first, like 2026-06-15`);
   if (isDay(day) && day >= '1900' && day < '2200') return day;
   throw new BadValue(`"${cell}" is not a day of the calendar between 1900 and 2199`);
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isAmbiguousDay, readTypedDay } from '../../../domain/recordSearch';
+import { isAmbiguousDay, readTypedDay } from '../../../domain/typedDay';
 import { RecordBadge } from '../../components/badges';
 import { NotLoaded } from '../../components/NotLoaded';
 import { routeIcon } from '../../components/PackCard';
