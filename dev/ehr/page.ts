@@ -1,3 +1,4 @@
+import escapeHtml from 'escape-html';
 import { SYSTEMS } from '../../functions/src/ehr/terminology';
 import type { Entry } from './fhirStore';
 import { PAGE_STYLE } from './pageStyle';
@@ -60,14 +61,10 @@ function row({ immunization, patient }: Entry): string {
   return `<tr>${cells.map((cell) => `<td>${cell}</td>`).join('')}</tr>`;
 }
 
-function twoLines(first: string | undefined, second: string | undefined): string {
+function twoLines(first = '', second = ''): string {
   return `<strong>${escapeHtml(first)}</strong><small>${escapeHtml(second)}</small>`;
 }
 
 function badge(tone: 'good' | 'bad', text: string): string {
   return `<span class="badge ${tone}">${escapeHtml(text)}</span>`;
-}
-
-function escapeHtml(text = ''): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }

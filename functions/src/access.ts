@@ -1,4 +1,6 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { clinicSees, periodStart, type Consent } from '../../src/domain/consent';
+import type { Institution } from '../../src/domain/institution';
 import { Refusal } from '../../src/domain/refusal';
 import { isMember, type Member, type Staff } from '../../src/domain/staff';
 import type { Caller } from './callable';
@@ -52,4 +54,19 @@ export async function requireAdmin(caller: Caller): Promise<Member> {
 /** Claims only ever mirror the staff document. */
 export async function writeClaims({ id, institutionId, role }: Staff): Promise<void> {
   await auth.setCustomUserClaims(id, { institutionId, role });
+}
+
+export type Access = 'seen' | 'consent-withdrawn' | 'outside-period';
+
+export function accessOf(consent: Consent, institution: Institution): Access {
+  if (clinicSees(consent, periodStart(Date.now(), institution.displayPeriodDays))) return 'seen';
+  return consent.revokedAt === null ? 'outside-period' : 'consent-withdrawn';
+}
+
+/** A suspended colleague still counts: the dose may have been given before the suspension. */
+export async function requireColleagues(member: Claimed, staffIds: string[]): Promise<void> {
+  for (const id of new Set(staffIds.filter((staffId) => staffId !== member.id))) {
+    const colleague = read<Staff>(await db.doc(`staff/${id}`).get());
+    if (colleague?.institutionId !== member.institutionId) throw new Refusal('invalid');
+  }
 }

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import {
   FieldValue,
   Timestamp,
@@ -8,6 +7,7 @@ import {
 import { Refusal } from '../../src/domain/refusal';
 import { read } from './documents';
 import { db } from './firebase';
+import { sha256 } from './sha256';
 
 /** At most `max` counted attempts by one subject in each window of the clock. */
 export interface RateLimit {
@@ -18,8 +18,7 @@ export interface RateLimit {
 
 export function counter(limit: RateLimit, subject: string): DocumentReference {
   const window = Math.floor(Date.now() / limit.windowMs);
-  const hashed = createHash('sha256').update(subject).digest('hex');
-  return db.doc(`rateLimits/${hashed}_${limit.name}_${window}`);
+  return db.doc(`rateLimits/${sha256(subject)}_${limit.name}_${window}`);
 }
 
 export function refuseIfFull(limit: RateLimit, counted: DocumentSnapshot | undefined): void {

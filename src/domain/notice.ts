@@ -55,8 +55,17 @@ export interface FollowUp extends NoticeSummary {
 /** The lots of an active recall, in `recalledLots` under the notice's id, for every clinic. */
 export type Recall = Pick<Notice, 'id' | 'productId' | 'lots'>;
 
+/** The id of a clinic's delivery or a record's follow-up. Being fixed, it allows no second one. */
+export function copyId(noticeId: string, holderId: string): string {
+  return `${noticeId}_${holderId}`;
+}
+
+/** Works out the notice's keys once, for testing thousands of lots against them. */
+export function lotKeyMatcher({ lots }: Pick<Notice, 'lots'>): (key: string) => boolean {
+  const keys = new Set(lots.map(lotKey));
+  return (key) => keys.size === 0 || keys.has(key);
+}
+
 export function covers(notice: Recall, pack: { productId: string; lot: string }): boolean {
-  if (notice.productId !== pack.productId) return false;
-  const key = lotKey(pack.lot);
-  return notice.lots.length === 0 || notice.lots.some((lot) => lotKey(lot) === key);
+  return notice.productId === pack.productId && lotKeyMatcher(notice)(lotKey(pack.lot));
 }

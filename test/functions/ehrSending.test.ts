@@ -184,7 +184,7 @@ describe('the stand-in EHR', () => {
   test('shows a name as text, whatever it holds', async () => {
     const odd = await createVisit(clinic, { familyName: '<b>Mori' });
     await sendRecord(loopbackEhrNetwork, aRecord(odd));
-    expect(await (await fetch(ehr.pageUrl)).text()).toContain('&#60;b&#62;Mori Hana');
+    expect(await (await fetch(ehr.pageUrl)).text()).toContain('&lt;b&gt;Mori Hana');
   });
 
   test('is taken down and brought back from its page', async () => {

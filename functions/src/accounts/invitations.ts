@@ -1,5 +1,5 @@
-import { randomInt, randomUUID } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
+import { randomInt, randomUUID } from 'node:crypto';
 import {
   INVITATION_ALPHABET,
   INVITATION_CODE_LENGTH,
@@ -11,8 +11,8 @@ import { Refusal } from '../../../src/domain/refusal';
 import type { Member, Staff } from '../../../src/domain/staff';
 import { read, toDocument } from '../documents';
 import { db } from '../firebase';
+import { sha256 } from '../sha256';
 import { findUser } from './authUsers';
-import { sha256 } from './sha256';
 
 const LIFETIME_MS = 7 * DAY_MS;
 

@@ -3,8 +3,8 @@ import type { PasskeySummary } from '../../../src/domain/account';
 import type { Instant } from '../../../src/domain/day';
 import { readAll } from '../documents';
 import { db } from '../firebase';
+import { sha256 } from '../sha256';
 import { findUser } from './authUsers';
-import { sha256 } from './sha256';
 
 export interface Passkey extends PasskeySummary {
   uid: string;

@@ -1,10 +1,10 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import type { Notice, NoticeDelivery } from '../../../src/domain/notice';
+import { copyId, type Notice, type NoticeDelivery } from '../../../src/domain/notice';
 import type { VaccinationRecord } from '../../../src/domain/record';
 import { read, readOrRefuse, toDocument } from '../documents';
 import { db } from '../firebase';
 import { getEach, inBatches } from './batches';
-import { copyId, summaryOf } from './copies';
+import { summaryOf } from './copies';
 import { usageOf } from './lotUsage';
 import { recordMatcher } from './matching';
 

@@ -1,11 +1,11 @@
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import type { Institution } from '../../../src/domain/institution';
-import type { FollowUp, Notice } from '../../../src/domain/notice';
+import { copyId, type FollowUp, type Notice } from '../../../src/domain/notice';
 import type { VaccinationRecord } from '../../../src/domain/record';
 import { read, readOrRefuse, toDocument } from '../documents';
 import { db } from '../firebase';
 import { getEach, inBatches } from './batches';
-import { copyId, summaryOf } from './copies';
+import { summaryOf } from './copies';
 import { deliver } from './deliveries';
 import { recordMatcher } from './matching';
 

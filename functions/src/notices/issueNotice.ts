@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import { lotKey } from '../../../src/domain/lot';
 import type { Notice, Recall } from '../../../src/domain/notice';
 import { read, toDocument } from '../documents';
 import { db } from '../firebase';
+import { sha256 } from '../sha256';
 import { deliverByUsage } from './deliveries';
 import { syncFollowUps } from './followUps';
 import { matchingRecordIds } from './matching';
@@ -13,7 +13,7 @@ export type NoticeDraft = Omit<Notice, 'id' | 'issuedAt' | 'withdrawnAt'>;
 export function noticeIdOf({ kind, productId, lots, title, body, action }: NoticeDraft): string {
   const keys = [...new Set(lots.map(lotKey))].sort();
   const content = JSON.stringify([kind, productId, keys, title, body, action]);
-  return createHash('sha256').update(content).digest('hex').slice(0, 16);
+  return sha256(content).slice(0, 16);
 }
 
 /** Issues a notice in full. Running it again adds only what is missing. */

@@ -1,7 +1,8 @@
+import { lotKeyMatcher } from '../../../src/domain/notice';
 import type { VaccinationRecord } from '../../../src/domain/record';
 import { read, readAll, toDocument } from '../documents';
 import { db } from '../firebase';
-import { activeRecordsOf, lotKeyMatcher, type NoticedLots } from './matching';
+import { activeRecordsOf, type NoticedLots } from './matching';
 
 interface UsedLot {
   key: string;

@@ -1,6 +1,6 @@
 import type { Query } from 'firebase-admin/firestore';
 import { lotKey } from '../../../src/domain/lot';
-import type { Notice } from '../../../src/domain/notice';
+import { lotKeyMatcher, type Notice } from '../../../src/domain/notice';
 import type { VaccinationRecord } from '../../../src/domain/record';
 import { readAll } from '../documents';
 import { db } from '../firebase';
@@ -10,12 +10,6 @@ export type NoticedLots = Pick<Notice, 'productId' | 'lots'>;
 
 /** The most values that Firestore's `in` takes. */
 const LOTS_IN_A_QUERY = 30;
-
-/** Works out the notice's keys once, for testing thousands of lots against them. */
-export function lotKeyMatcher({ lots }: NoticedLots): (key: string) => boolean {
-  const keys = new Set(lots.map(lotKey));
-  return (key) => keys.size === 0 || keys.has(key);
-}
 
 /** A notice concerns each active record of its product and lots. */
 export function recordMatcher(noticed: NoticedLots): (record: VaccinationRecord) => boolean {

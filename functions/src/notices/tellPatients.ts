@@ -1,6 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { object } from 'yup';
-import type { FollowUp, NoticeDelivery } from '../../../src/domain/notice';
+import { copyId, type FollowUp, type NoticeDelivery } from '../../../src/domain/notice';
 import type { Patient } from '../../../src/domain/patient';
 import { Refusal } from '../../../src/domain/refusal';
 import { idSchema } from '../../../src/domain/validation';
@@ -9,7 +9,6 @@ import { callable } from '../callable';
 import { read, readOrRefuse, toDocument } from '../documents';
 import { db } from '../firebase';
 import { getEach, inBatches } from './batches';
-import { copyId } from './copies';
 
 const requestSchema = object({ noticeId: idSchema });
 

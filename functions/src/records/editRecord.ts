@@ -7,11 +7,11 @@ import {
 } from '../../../src/domain/record';
 import { recordEditSchema } from '../../../src/domain/recordSchemas';
 import { Refusal } from '../../../src/domain/refusal';
-import { requireMember } from '../access';
+import { requireColleagues, requireMember } from '../access';
 import { callable } from '../callable';
 import { db } from '../firebase';
 import { judgeEdit } from './judge';
-import { readVisit, requireColleagues, type Visit } from './readVisit';
+import { readVisit, type Visit } from './readVisit';
 import { readRevisable, revise } from './revise';
 
 export const editRecord = callable<'editRecord'>(recordEditSchema, async (edit, caller) => {

@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { DoseFacts } from '../../../src/domain/checkDose';
 import type { Checkin } from '../../../src/domain/checkin';
-import { clinicSees, consentId, periodStart, type Consent } from '../../../src/domain/consent';
+import { consentId, type Consent } from '../../../src/domain/consent';
 import type { HistoryEntry } from '../../../src/domain/history';
 import type { Institution } from '../../../src/domain/institution';
 import type { Recall } from '../../../src/domain/notice';
@@ -9,14 +9,11 @@ import type { Patient } from '../../../src/domain/patient';
 import { productById } from '../../../src/domain/product';
 import type { DoseDetails, VaccinationRecord } from '../../../src/domain/record';
 import { Refusal } from '../../../src/domain/refusal';
-import type { Staff } from '../../../src/domain/staff';
 import { dayOf } from '../../../src/domain/timeZone';
-import { confirmMember, type Claimed } from '../access';
+import { accessOf, confirmMember, type Access, type Claimed } from '../access';
 import { loadCatalog } from '../catalog/loadCatalog';
 import { read, readAll, readOrRefuse } from '../documents';
 import { db } from '../firebase';
-
-type Access = 'seen' | 'consent-withdrawn' | 'outside-period';
 
 export interface Visit {
   facts: DoseFacts;
@@ -79,17 +76,4 @@ export async function readVisit(
     checkin: read<Checkin>(checkinDoc),
     stored: read<VaccinationRecord>(recordDoc),
   };
-}
-
-export function accessOf(consent: Consent, institution: Institution): Access {
-  if (clinicSees(consent, periodStart(Date.now(), institution.displayPeriodDays))) return 'seen';
-  return consent.revokedAt === null ? 'outside-period' : 'consent-withdrawn';
-}
-
-/** A suspended colleague still counts: the dose may have been given before the suspension. */
-export async function requireColleagues(member: Claimed, staffIds: string[]): Promise<void> {
-  for (const id of new Set(staffIds.filter((staffId) => staffId !== member.id))) {
-    const colleague = read<Staff>(await db.doc(`staff/${id}`).get());
-    if (colleague?.institutionId !== member.institutionId) throw new Refusal('invalid');
-  }
 }

@@ -10,12 +10,12 @@ import {
 import { recordDraftSchema } from '../../../src/domain/recordSchemas';
 import { isKeepable, Refusal } from '../../../src/domain/refusal';
 import { optionalReasonSchema } from '../../../src/domain/validation';
-import { claimedBy, type Claimed } from '../access';
+import { claimedBy, requireColleagues, type Claimed } from '../access';
 import { callable } from '../callable';
 import { toDocument } from '../documents';
 import { db } from '../firebase';
 import { judgeDraft } from './judge';
-import { readVisit, requireColleagues } from './readVisit';
+import { readVisit } from './readVisit';
 import { writeRecord } from './writeRecord';
 
 const requestSchema = recordDraftSchema.shape({ keepReason: optionalReasonSchema });

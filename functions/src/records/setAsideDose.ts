@@ -4,11 +4,10 @@ import type { HistoryEntry } from '../../../src/domain/history';
 import type { Institution } from '../../../src/domain/institution';
 import { Refusal } from '../../../src/domain/refusal';
 import { idSchema, reasonSchema } from '../../../src/domain/validation';
-import { requireMember } from '../access';
+import { accessOf, requireMember } from '../access';
 import { callable } from '../callable';
 import { read, readOrRefuse } from '../documents';
 import { db } from '../firebase';
-import { accessOf } from './readVisit';
 
 const requestSchema = object({ patientId: idSchema, entryId: idSchema, reason: reasonSchema });
 

@@ -9,7 +9,8 @@ export function institutionData(db: Firestore, institutionId: string): Instituti
   return {
     inTouch: () => watchInTouch(institution),
     institution: () => watchDocument(institution),
-    updateInstitution: (changes) => write(db, (batch) => batch.update(institution, changes)),
+    updateInstitution: (changes) =>
+      write(db, (transaction) => transaction.update(institution, changes)),
     staff: () => watchQuery(ours('staff')),
     activeTokens: () => watchQuery(ours('checkinTokens', where('active', '==', true))),
     products: () => watchQuery(collection(db, 'products')),
@@ -17,8 +18,9 @@ export function institutionData(db: Firestore, institutionId: string): Instituti
     recalls: () => watchQuery(collection(db, 'recalledLots')),
     savePushToken({ id, ...token }) {
       const stored = { ...token, institutionId, updatedAt: serverTimestamp() };
-      return write(db, (batch) => batch.set(doc(db, 'pushTokens', id), stored));
+      return write(db, (transaction) => transaction.set(doc(db, 'pushTokens', id), stored));
     },
-    removePushToken: (id) => write(db, (batch) => batch.delete(doc(db, 'pushTokens', id))),
+    removePushToken: (id) =>
+      write(db, (transaction) => transaction.delete(doc(db, 'pushTokens', id))),
   };
 }

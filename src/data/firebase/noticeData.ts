@@ -9,6 +9,7 @@ import {
   type Query,
   type QueryConstraint,
 } from 'firebase/firestore';
+import { copyId } from '../../domain/notice';
 import type { NoticeData } from '../services/database';
 import { clinicQuery } from './clinicQuery';
 import { watchDocument, watchQuery, write } from './documents';
@@ -29,8 +30,10 @@ export function noticeData(db: Firestore, institutionId: string): NoticeData {
     unreadDeliveries: () => watchQuery(ours('noticeDeliveries', where('readAt', '==', null))),
     notice: (id) => watchDocument(doc(db, 'notices', id)),
     markRead(noticeId) {
-      const delivery = doc(db, 'noticeDeliveries', `${noticeId}_${institutionId}`);
-      return write(db, (batch) => batch.update(delivery, { readAt: serverTimestamp() }));
+      const delivery = doc(db, 'noticeDeliveries', copyId(noticeId, institutionId));
+      return write(db, (transaction) =>
+        transaction.update(delivery, { readAt: serverTimestamp() }),
+      );
     },
     followUps: (noticeId, most) =>
       watchQuery(followUps(noticeId, orderBy('date', 'desc'), limit(most))),
@@ -43,6 +46,6 @@ export function noticeData(db: Firestore, institutionId: string): NoticeData {
       return { total, toContact, untold };
     },
     setFollowUpStatus: (id, status) =>
-      write(db, (batch) => batch.update(doc(db, 'recallFollowUps', id), { status })),
+      write(db, (transaction) => transaction.update(doc(db, 'recallFollowUps', id), { status })),
   };
 }

@@ -88,8 +88,10 @@ export function visitData(db: Firestore, institutionId: string): VisitData {
     patient: (id) => watchDocument(doc(db, 'patients', id)),
     history: (patientId) => watchQuery(collection(db, 'patients', patientId, 'history')),
     saveHistoryEntry: (patientId, { id, ...entry }) =>
-      write(db, (batch) => batch.set(doc(db, 'patients', patientId, 'history', id), entry)),
+      write(db, (transaction) =>
+        transaction.set(doc(db, 'patients', patientId, 'history', id), entry),
+      ),
     removeHistoryEntry: (patientId, id) =>
-      write(db, (batch) => batch.delete(doc(db, 'patients', patientId, 'history', id))),
+      write(db, (transaction) => transaction.delete(doc(db, 'patients', patientId, 'history', id))),
   };
 }

@@ -48,14 +48,14 @@ export interface Clinic extends Stores {
   close: () => void;
 }
 
-interface Phone {
+interface Parts {
   services: Services;
   saved: SavedData;
   network: Scope['network'];
 }
 
-export async function openClinic(phone: Phone, member: Member): Promise<Clinic> {
-  const { services, saved, network } = phone;
+export async function openClinic(parts: Parts, member: Member): Promise<Clinic> {
+  const { services, saved, network } = parts;
   const { institutionId, id: staffId } = member;
   // Queues belong to the clinic: whichever of its staff signs in next uploads them.
   const [cache, records, changes] = await Promise.all([
