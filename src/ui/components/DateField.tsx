@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Day } from '../../domain/day';
-import { useApp } from '../hooks/useApp';
 import { useToday } from '../hooks/useClinic';
+import { useDatePicker } from '../hooks/useDatePicker';
 import { useFormat } from '../hooks/useFormat';
 import type { FieldWords } from '../primitives/Labelled';
 import { PickerField } from '../primitives/PickerField';
@@ -17,31 +17,24 @@ interface Props extends FieldWords {
 
 export function DateField({ value, earliest, latest, onChange, ...words }: Props): ReactNode {
   const { t } = useTranslation();
-  const { DatePicker } = useApp().views;
   const format = useFormat();
   const today = useToday();
-  const [open, setOpen] = useState(false);
+  const picker = useDatePicker({
+    title: words.label,
+    initial: value || today,
+    earliest,
+    latest,
+    onPick: onChange,
+  });
   return (
     <>
       <PickerField
         {...words}
         value={value ? format.day(value) : undefined}
         placeholder={t('common.choose')}
-        onPress={() => setOpen(true)}
+        onPress={picker.open}
       />
-      {open && (
-        <DatePicker
-          title={words.label}
-          initial={value || today}
-          earliest={earliest}
-          latest={latest}
-          onClose={() => setOpen(false)}
-          onPick={(day) => {
-            setOpen(false);
-            onChange(day);
-          }}
-        />
-      )}
+      {picker.calendar}
     </>
   );
 }

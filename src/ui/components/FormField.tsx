@@ -68,3 +68,18 @@ export function SecretField<Values extends FieldValues>(props: Props<Values>): R
     />
   );
 }
+
+export function DisplayPeriodField<Values extends FieldValues>(
+  props: Omit<Props<Values>, 'label'>,
+): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FormField
+      {...props}
+      label={t('period.days')}
+      hint={t('period.hint')}
+      keyboardType="number-pad"
+      selectTextOnFocus
+    />
+  );
+}

@@ -6,9 +6,9 @@ import type { Icon } from '../theme/icons';
 import { radius, space } from '../theme/scales';
 import { usePalette } from '../theme/usePalette';
 import { Button } from './Button';
+import { CentredWords } from './CentredWords';
 import { IconTile } from './IconTile';
-import { Column, Fill, Row } from './layout';
-import { Text } from './Text';
+import { Fill, Row } from './layout';
 
 interface Props {
   icon: Icon;
@@ -35,14 +35,7 @@ export function ConfirmDialog(props: Props): ReactNode {
       <Dialog visible onDismiss={onClose} style={[styles.dialog, { borderColor: rule }]}>
         <ScrollView contentContainerStyle={styles.content}>
           <IconTile icon={icon} tone={tone} size="dialog" />
-          <Column gap="s">
-            <Text role="heading" kind="name" centred>
-              {title}
-            </Text>
-            <Text tone="neutral" centred>
-              {text}
-            </Text>
-          </Column>
+          <CentredWords title={title} text={text} />
           <Row>
             <Fill>
               <Button compact kind="outlined" label={t('common.goBack')} onPress={onClose} />

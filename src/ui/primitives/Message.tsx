@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import type { Icon } from '../theme/icons';
 import type { Tone } from '../theme/palettes';
 import { space } from '../theme/scales';
+import { CentredWords } from './CentredWords';
 import { IconTile } from './IconTile';
 import { Column } from './layout';
-import { Text } from './Text';
 
 interface Props {
   icon: Icon;
@@ -21,14 +21,7 @@ export function Message({ icon, tone = 'neutral', title, text, children }: Props
   return (
     <View style={styles.message}>
       <IconTile icon={icon} tone={tone} size="page" />
-      <Column gap="s">
-        <Text role="heading" kind="name" centred>
-          {title}
-        </Text>
-        <Text tone="neutral" centred>
-          {text}
-        </Text>
-      </Column>
+      <CentredWords title={title} text={text} />
       <Column gap="s">{children}</Column>
     </View>
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DEFAULT_DISPLAY_PERIOD_DAYS, institutionSetupSchema } from '../../../domain/institution';
-import { FormField } from '../../components/FormField';
+import { DisplayPeriodField, FormField } from '../../components/FormField';
 import { SaveFooter } from '../../components/SaveFooter';
 import { useAction } from '../../hooks/useAction';
 import { useApp } from '../../hooks/useApp';
@@ -45,13 +45,7 @@ export function SetupScreen(): ReactNode {
           hint={t('setup.codeHint')}
           keyboardType="number-pad"
         />
-        <FormField
-          control={control}
-          name="displayPeriodDays"
-          label={t('period.days')}
-          hint={t('period.hint')}
-          keyboardType="number-pad"
-        />
+        <DisplayPeriodField control={control} name="displayPeriodDays" />
       </Card>
       <Text kind="small" tone="neutral">
         {t('setup.timeZone', { timeZone: phone.timeZone })}

@@ -5,8 +5,8 @@ import { RecordBadge } from '../../components/badges';
 import { NotLoaded } from '../../components/NotLoaded';
 import { routeIcon } from '../../components/PackCard';
 import { SyncBanners } from '../../components/SyncBanners';
-import { useApp } from '../../hooks/useApp';
 import { useClinic, useOnline, useToday } from '../../hooks/useClinic';
+import { useDatePicker } from '../../hooks/useDatePicker';
 import { useFormat } from '../../hooks/useFormat';
 import { useConsents } from '../../hooks/usePatient';
 import { useRecordSearch } from '../../hooks/useRecordSearch';
@@ -93,25 +93,18 @@ export function RecordsScreen(): ReactNode {
 /** Puts a date from the calendar into the search field. */
 function DateButton({ text, onPick }: { text: string; onPick: (text: string) => void }): ReactNode {
   const { t } = useTranslation();
-  const { DatePicker } = useApp().views;
   const format = useFormat();
   const today = useToday();
-  const [open, setOpen] = useState(false);
+  const picker = useDatePicker({
+    title: t('records.byDate'),
+    initial: readTypedDay(text) ?? today,
+    latest: today,
+    onPick: (day) => onPick(format.day(day)),
+  });
   return (
     <>
-      <IconButton icon={Calendar} label={t('records.byDate')} onPress={() => setOpen(true)} />
-      {open && (
-        <DatePicker
-          title={t('records.byDate')}
-          initial={readTypedDay(text) ?? today}
-          latest={today}
-          onClose={() => setOpen(false)}
-          onPick={(day) => {
-            setOpen(false);
-            onPick(format.day(day));
-          }}
-        />
-      )}
+      <IconButton icon={Calendar} label={t('records.byDate')} onPress={picker.open} />
+      {picker.calendar}
     </>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { institutionSetupSchema } from '../../../domain/institution';
-import { FormField } from '../../components/FormField';
+import { DisplayPeriodField } from '../../components/FormField';
 import { SaveFooter } from '../../components/SaveFooter';
 import { useAction } from '../../hooks/useAction';
 import { useClinic, useInstitution } from '../../hooks/useClinic';
@@ -32,14 +32,7 @@ export function DisplayPeriodScreen({ navigation }: ScreenProps<'DisplayPeriod'>
   );
   return (
     <Screen footer={<SaveFooter action={save} />}>
-      <FormField
-        control={control}
-        name="displayPeriodDays"
-        label={t('period.days')}
-        hint={t('period.hint')}
-        keyboardType="number-pad"
-        selectTextOnFocus
-      />
+      <DisplayPeriodField control={control} name="displayPeriodDays" />
       <Banner tone="info" title={t('period.atOnce')} text={t('period.atOnceText')} />
       {guard.dialog}
     </Screen>
