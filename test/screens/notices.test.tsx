@@ -84,3 +84,14 @@ test('a safety notice loads without push, and blocks nothing', async () => {
   await scan(packOf(PRODUCTS.hepatitisB, lot));
   expect(await text('The rule check found nothing')).toBeOnTheScreen();
 });
+
+test('the banner of a recall with over a page of records does not understate them', async () => {
+  const lot = aLot();
+  const visit = await waitingPatient();
+  for (let count = 0; count < 26; count += 1) await createRecord(visit, { lot });
+  await recall(PRODUCTS.hepatitisB, lot);
+
+  await launchAs(visit.clinic.nurse);
+
+  expect(await text('Recall: 25 or more of your records match')).toBeOnTheScreen();
+});

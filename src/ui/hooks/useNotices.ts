@@ -21,6 +21,13 @@ export function useNotice(id: string): Loaded<Notice | null> {
   return useWatch(useMemo(() => database.notice(id), [database, id]));
 }
 
+export function useFollowUpPages(noticeId: string): Pages<FollowUp> {
+  const { database } = useClinic();
+  return usePages(
+    useCallback((limit: number) => database.followUps(noticeId, limit), [database, noticeId]),
+  );
+}
+
 export interface FollowUps extends Pages<FollowUp> {
   /** Over all pages. */
   counts: FollowUpCounts | undefined;
@@ -30,9 +37,7 @@ export function useFollowUps(noticeId: string): FollowUps {
   const { database } = useClinic();
   const { report } = useApp();
   const [counts, setCounts] = useState<FollowUpCounts>();
-  const pages = usePages(
-    useCallback((limit: number) => database.followUps(noticeId, limit), [database, noticeId]),
-  );
+  const pages = useFollowUpPages(noticeId);
 
   // Firestore cannot watch a count, so it is taken again whenever the list changes.
   useEffect(() => {

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import type { ConsentsByPatient } from '../../data/stores/consents';
 import type { Consent } from '../../domain/consent';
 import { recordEntry, withEntries, type HistoryEntry } from '../../domain/history';
+import { lookAlikeIds } from '../../domain/lookAlikes';
 import type { Patient } from '../../domain/patient';
 import { useClinic, useMember } from './useClinic';
 import { useUnsentRecords } from './useRecords';
@@ -19,6 +20,14 @@ export function useConsents(patientIds: string[]): ConsentsByPatient {
 /** Null when the clinic does not see the patient, undefined until that is known. */
 export function useConsent(patientId: string): Consent | null | undefined {
   return useConsents([patientId])[patientId];
+}
+
+export function useLookAlikeIds(): Set<string> {
+  const consents = useStore(useClinic().consents);
+  return useMemo(
+    () => lookAlikeIds(Object.values(consents).filter((consent) => consent !== null)),
+    [consents],
+  );
 }
 
 export interface Chart {

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import type { Checkin } from '../../../domain/checkin';
 import type { Consent } from '../../../domain/consent';
 import type { Patient } from '../../../domain/patient';
-import { lookAlikeIds } from '../../../domain/todayList';
 import { StatusBadge } from '../../components/badges';
 import { PatientGate } from '../../components/PatientGate';
 import { OfflineBanner } from '../../components/SyncBanners';
 import { useCheckin } from '../../hooks/useCheckins';
 import { useOnline } from '../../hooks/useClinic';
 import { useFormat } from '../../hooks/useFormat';
-import { useChart, useConsents } from '../../hooks/usePatient';
+import { useChart, useLookAlikeIds } from '../../hooks/usePatient';
 import type { ScreenProps } from '../../navigation/routes';
 import { Banner } from '../../primitives/Banner';
 import { Heading } from '../../primitives/Heading';
@@ -36,7 +35,7 @@ function PatientDetail({ checkin, consent }: { checkin: Checkin; consent: Consen
   const format = useFormat();
   const online = useOnline();
   const chart = useChart(consent.patientId);
-  const hasLookAlike = lookAlikeIds(useConsents([])).has(consent.patientId);
+  const hasLookAlike = useLookAlikeIds().has(consent.patientId);
   const identity = chart?.patient ?? consent;
   return (
     <Screen footer={<VisitActions checkin={checkin} />}>

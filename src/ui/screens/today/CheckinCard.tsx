@@ -14,12 +14,13 @@ import { space } from '../../theme/scales';
 
 interface Props {
   row: TodayRow;
+  hasLookAlike: boolean;
   /** The first card of an earlier day stands under that day's date. */
   startsDay: boolean;
   onOpen: (row: TodayRow) => void;
 }
 
-export function CheckinCard({ row, startsDay, onOpen }: Props): ReactNode {
+export function CheckinCard({ row, hasLookAlike, startsDay, onOpen }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { identity } = row;
@@ -36,7 +37,7 @@ export function CheckinCard({ row, startsDay, onOpen }: Props): ReactNode {
           tone={STATUS_TONES[row.status]}
           title={format.name(identity)}
           detail={dotted(format.age(identity.birthDate), format.time(row.at))}
-          marks={row.lookAlike && <Badge tone="warning" label={t('today.lookAlike')} />}
+          marks={hasLookAlike && <Badge tone="warning" label={t('today.lookAlike')} />}
           end={<StatusBadge status={row.status} />}
           onPress={() => onOpen(row)}
         />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { NoticeDelivery } from '../../../domain/notice';
-import { useFollowUps, useUnreadDeliveries } from '../../hooks/useNotices';
+import { useFollowUpPages, useUnreadDeliveries } from '../../hooks/useNotices';
 import { useNavigation } from '../../navigation/useNavigation';
 import { Banner } from '../../primitives/Banner';
 import { Megaphone } from '../../theme/icons';
@@ -16,12 +16,15 @@ export function RecallBanners(): ReactNode {
 function RecallBanner({ delivery: { noticeId, title } }: { delivery: NoticeDelivery }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = useFollowUps(noticeId).counts?.total;
+  const { value: matches = [], hasMore } = useFollowUpPages(noticeId);
+  const counted = t(hasMore ? 'today.recallMatchesOrMore' : 'today.recallMatches', {
+    count: matches.length,
+  });
   return (
     <Banner
       tone="error"
       icon={Megaphone}
-      title={count ? t('today.recallMatches', { count }) : t('today.recall', { title })}
+      title={matches.length > 0 ? counted : t('today.recall', { title })}
       onPress={() => navigation.navigate('Notice', { noticeId })}
     />
   );

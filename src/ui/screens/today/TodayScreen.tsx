@@ -7,6 +7,7 @@ import { SyncBanners } from '../../components/SyncBanners';
 import { useCheckinList } from '../../hooks/useCheckins';
 import { useClinic, useToday } from '../../hooks/useClinic';
 import { useFormat } from '../../hooks/useFormat';
+import { useLookAlikeIds } from '../../hooks/usePatient';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useSettled } from '../../hooks/useSettled';
 import { useNavigation } from '../../navigation/useNavigation';
@@ -32,10 +33,11 @@ export function TodayScreen(): ReactNode {
   const [search, setSearch] = useState<string | null>(null);
   const name = useSettled(search ?? '');
   const list = useCheckinList(filter === 'all' ? undefined : filter, name);
+  const lookAlikeIds = useLookAlikeIds();
   const refresh = useRefresh(useClinic().checkins.recent);
 
   // A route outlives a consent, so it carries the check-in without the name.
-  function open({ identity, lookAlike, ...checkin }: TodayRow): void {
+  function open({ identity, ...checkin }: TodayRow): void {
     navigation.navigate('Patient', { checkin });
   }
 
@@ -79,6 +81,7 @@ export function TodayScreen(): ReactNode {
       renderItem={(row, index) => (
         <CheckinCard
           row={row}
+          hasLookAlike={lookAlikeIds.has(row.patientId)}
           startsDay={row.day !== (list.rows[index - 1]?.day ?? today)}
           onOpen={open}
         />

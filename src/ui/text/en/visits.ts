@@ -21,6 +21,7 @@ export const visits = {
     noMatch: 'No check-ins match',
     noMatchText: 'Try another status, or the beginning of the family or given name.',
     recall: 'Recall: {{title}}',
+    recallMatchesOrMore: 'Recall: {{count}} or more of your records match',
     recallMatches_one: 'Recall: {{count}} of your records matches',
     recallMatches_other: 'Recall: {{count}} of your records match',
   },

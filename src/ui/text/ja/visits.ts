@@ -21,6 +21,7 @@ export const visits = {
     noMatch: '該当する受付はありません',
     noMatchText: '別の状態を選ぶか、姓または名の先頭の文字で検索してください。',
     recall: '回収：{{title}}',
+    recallMatchesOrMore: '回収：当院の記録{{count}}件以上が該当',
     recallMatches_other: '回収：当院の記録{{count}}件が該当',
   },
   qr: {
