@@ -1,18 +1,24 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConnection } from '../hooks/useClinic';
+import type { RefusalReason } from '../../domain/refusal';
+import { useClinicReady, useConnection, useOnline } from '../hooks/useClinic';
 import { useFormat } from '../hooks/useFormat';
 import { useUnsentRecords } from '../hooks/useRecords';
 import { useNavigation } from '../navigation/useNavigation';
 import { Banner } from '../primitives/Banner';
 import { CloudOff, CloudUpload } from '../theme/icons';
 
-/** While offline, says how old the data on the phone is. */
-export function OfflineBanner(): ReactNode {
+/** Says when the data on the phone is not live: while offline, or while the server refuses it. */
+export function StaleDataBanner(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { online, syncedAt } = useConnection();
-  if (online) return null;
+  const { problem } = useClinicReady();
+  if (online) {
+    return (
+      problem && <Banner tone="warning" title={t('sync.staleRules')} text={t('sync.failedText')} />
+    );
+  }
   const age =
     syncedAt === null ? undefined : t('sync.dataFrom', { moment: format.moment(syncedAt) });
   return <Banner tone="neutral" icon={CloudOff} title={t('sync.offline')} text={age} />;
@@ -27,7 +33,7 @@ export function SyncBanners(): ReactNode {
   const [first] = refused;
   return (
     <>
-      <OfflineBanner />
+      <StaleDataBanner />
       {first && (
         <Banner
           tone="error"
@@ -47,4 +53,12 @@ export function SyncBanners(): ReactNode {
       )}
     </>
   );
+}
+
+/** What the phone already holds must not pass for the server's whole answer. */
+export function IncompleteBanner({ problem }: { problem: RefusalReason | null }): ReactNode {
+  const { t } = useTranslation();
+  const online = useOnline();
+  if (!online || !problem) return null;
+  return <Banner tone="warning" title={t('sync.incomplete')} text={t('sync.failedText')} />;
 }

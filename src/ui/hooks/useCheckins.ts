@@ -40,7 +40,8 @@ export function useCheckinList(status: CheckinStatus | undefined, name: string):
   const recent = useStore(checkins.recent);
   const held = useHeldCheckins();
   const periodStart = useStore(period, ({ bounds }) => bounds?.since ?? 0);
-  const { patientIds, searching, tooMany } = useNameSearch(name);
+  const names = useNameSearch(name);
+  const { patientIds } = names;
 
   const open = useMemo(() => {
     if (!online || patientIds?.length === 0 || (!status && !patientIds)) return null;
@@ -56,9 +57,9 @@ export function useCheckinList(status: CheckinStatus | undefined, name: string):
   const named = useRows(listed);
   return {
     rows: named.filter((row) => !status || row.status === status),
-    loading: online && (searching || !source.value || named.length < listed.length),
-    problem: source.problem,
-    tooManyNames: tooMany,
+    loading: online && (names.searching || !source.value || named.length < listed.length),
+    problem: names.problem ?? source.problem,
+    tooManyNames: names.tooMany,
     showMore: source.showMore,
   };
 }

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { namePrefix } from '../../domain/consent';
 import { MOST_VALUES } from '../../domain/recordSearch';
+import type { RefusalReason } from '../../domain/refusal';
 import { useClinic, useOnline } from './useClinic';
 import { useConsents } from './usePatient';
 import { useStable } from './useStable';
@@ -10,6 +11,7 @@ interface NameSearch {
   /** Undefined while there is no text to search for. */
   patientIds: string[] | undefined;
   searching: boolean;
+  problem: RefusalReason | null;
   /** More patients may match than one search can follow. */
   tooMany: boolean;
 }
@@ -23,7 +25,7 @@ export function useNameSearch(text: string): NameSearch {
     if (!online || !prefix) return null;
     return period.bounded(({ since }) => database.consentsByName(since, prefix));
   }, [online, prefix, period, database]);
-  const found = useWatch(watch).value;
+  const { value: found, problem } = useWatch(watch);
   const onPhone = Object.values(useConsents([]));
 
   const matching = (found ?? onPhone).flatMap((consent) =>
@@ -33,6 +35,7 @@ export function useNameSearch(text: string): NameSearch {
   return {
     patientIds: prefix ? patientIds : undefined,
     searching: watch !== null && !found,
+    problem,
     tooMany: patientIds.length === MOST_VALUES,
   };
 }

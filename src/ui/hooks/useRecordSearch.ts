@@ -27,7 +27,7 @@ export function useRecordSearch(text: string, ehrState: EhrState | undefined): R
   const { products } = useCatalog();
   const unsent = useUnsentRecords().items;
   const latest = useStore(latestRecords).value ?? [];
-  const { patientIds = [], searching } = useNameSearch(text);
+  const { patientIds = [], searching, problem: nameProblem } = useNameSearch(text);
   const lots = latest.map(({ lot }) => lot).sort();
   const anyOf = text ? recordMatches(text, { patientIds, products, lots }) : undefined;
   const filter = useStable({ anyOf, ehrState });
@@ -42,7 +42,7 @@ export function useRecordSearch(text: string, ehrState: EhrState | undefined): R
   return {
     records: candidates.filter((record) => passes(record, filter)),
     loading: online && !value,
-    problem,
+    problem: nameProblem ?? problem,
     tooBroad: anyOf?.some(({ values }) => values.length === MOST_VALUES) ?? false,
     showMore,
   };

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NOTICE_TONES } from '../../components/badges';
 import { NotLoaded } from '../../components/NotLoaded';
-import { OfflineBanner } from '../../components/SyncBanners';
+import { StaleDataBanner } from '../../components/SyncBanners';
 import { useFormat } from '../../hooks/useFormat';
 import { useFollowUps, useNotice } from '../../hooks/useNotices';
 import type { ScreenProps } from '../../navigation/routes';
@@ -29,7 +29,7 @@ export function NoticeScreen({ route }: ScreenProps<'Notice'>): ReactNode {
   const { kind, withdrawnAt } = notice;
   return (
     <Screen footer={<NoticeActions notice={notice} untold={followUps.counts?.untold ?? 0} />}>
-      <OfflineBanner />
+      <StaleDataBanner />
       <Column>
         <Wrap>
           <Badge tone={NOTICE_TONES[kind]} label={t(`notice.kind.${kind}`)} />

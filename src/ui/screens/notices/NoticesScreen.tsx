@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { NoticeDelivery } from '../../../domain/notice';
 import { NOTICE_TONES } from '../../components/badges';
 import { NotLoaded } from '../../components/NotLoaded';
-import { OfflineBanner } from '../../components/SyncBanners';
+import { IncompleteBanner, StaleDataBanner } from '../../components/SyncBanners';
 import { useClinic } from '../../hooks/useClinic';
 import { useFormat } from '../../hooks/useFormat';
 import { useDeliveries } from '../../hooks/useNotices';
@@ -23,6 +23,7 @@ export function NoticesScreen(): ReactNode {
   const { t } = useTranslation();
   const { deliveries } = useClinic();
   const { value, problem } = useDeliveries();
+  const items = value ?? [];
   const refresh = useRefresh(deliveries);
   const nothing = (
     <Message icon={Bell} tone="accent" title={t('notices.empty')} text={t('notices.emptyText')} />
@@ -32,12 +33,13 @@ export function NoticesScreen(): ReactNode {
       header={
         <>
           <Heading title={t('notices.title')} detail={t('notices.detail')} />
-          <OfflineBanner />
+          <StaleDataBanner />
+          {items.length > 0 && <IncompleteBanner problem={problem} />}
         </>
       }
-      items={value ?? []}
+      items={items}
       renderItem={(delivery) => <NoticeCard delivery={delivery} />}
-      empty={value ? nothing : <NotLoaded problem={problem} />}
+      empty={value && !problem ? nothing : <NotLoaded problem={problem} />}
       onEndReached={deliveries.showMore}
       refresh={refresh}
     />

@@ -5,7 +5,7 @@ import type { Consent } from '../../../domain/consent';
 import type { Patient } from '../../../domain/patient';
 import { StatusBadge } from '../../components/badges';
 import { PatientGate } from '../../components/PatientGate';
-import { OfflineBanner } from '../../components/SyncBanners';
+import { StaleDataBanner } from '../../components/SyncBanners';
 import { useCheckin } from '../../hooks/useCheckins';
 import { useOnline } from '../../hooks/useClinic';
 import { useFormat } from '../../hooks/useFormat';
@@ -54,7 +54,7 @@ function PatientDetail({ checkin, consent }: { checkin: Checkin; consent: Consen
           text={t('patient.lookAlikeText')}
         />
       )}
-      <OfflineBanner />
+      <StaleDataBanner />
       {chart && <NextDoses chart={chart} />}
       {chart && <History chart={chart} checkin={checkin} />}
       {!chart && online && <Spinner />}

@@ -4,7 +4,7 @@ import { isAmbiguousDay, readTypedDay } from '../../../domain/typedDay';
 import { RecordBadge } from '../../components/badges';
 import { NotLoaded } from '../../components/NotLoaded';
 import { routeIcon } from '../../components/PackCard';
-import { SyncBanners } from '../../components/SyncBanners';
+import { IncompleteBanner, SyncBanners } from '../../components/SyncBanners';
 import { useClinic, useOnline, useToday } from '../../hooks/useClinic';
 import { useDatePicker } from '../../hooks/useDatePicker';
 import { useFormat } from '../../hooks/useFormat';
@@ -54,6 +54,7 @@ export function RecordsScreen(): ReactNode {
         value={filter}
         onChange={setFilter}
       />
+      {search.records.length > 0 && <IncompleteBanner problem={search.problem} />}
       {search.tooBroad && <Banner tone="info" title={t('common.tooBroad')} />}
       {isAmbiguousDay(text) && <Banner tone="info" title={t('records.yearFirst')} />}
     </>

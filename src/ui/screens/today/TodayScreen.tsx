@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CHECKIN_STATUSES, type CheckinStatus } from '../../../domain/checkin';
 import type { TodayRow } from '../../../domain/todayList';
 import { NotLoaded } from '../../components/NotLoaded';
-import { SyncBanners } from '../../components/SyncBanners';
+import { IncompleteBanner, SyncBanners } from '../../components/SyncBanners';
 import { useCheckinList } from '../../hooks/useCheckins';
 import { useClinic, useToday } from '../../hooks/useClinic';
 import { useFormat } from '../../hooks/useFormat';
@@ -70,6 +70,7 @@ export function TodayScreen(): ReactNode {
         value={filter}
         onChange={setFilter}
       />
+      {list.rows.length > 0 && <IncompleteBanner problem={list.problem} />}
       {list.tooManyNames && <Banner tone="info" title={t('common.tooBroad')} />}
     </>
   );
@@ -87,7 +88,7 @@ export function TodayScreen(): ReactNode {
         />
       )}
       empty={
-        list.loading ? (
+        list.loading || list.problem ? (
           <NotLoaded problem={list.problem} />
         ) : (
           <NoCheckins filtered={filter !== 'all' || name !== ''} />

@@ -11,7 +11,7 @@ import { PatientGate } from '../../components/PatientGate';
 import { PatientLine } from '../../components/PatientLine';
 import { ProductField } from '../../components/ProductField';
 import { SaveFooter } from '../../components/SaveFooter';
-import { OfflineBanner } from '../../components/SyncBanners';
+import { StaleDataBanner } from '../../components/SyncBanners';
 import { useAction } from '../../hooks/useAction';
 import { useApp } from '../../hooks/useApp';
 import { useClinic, useMember } from '../../hooks/useClinic';
@@ -76,7 +76,7 @@ function VaccinationForm(props: ClinicRoutes['Vaccination'] & { consent: Consent
       <PatientLine consent={consent} />
       <LiveCheck findings={findings} earliestDate={form.check?.earliestDate} override={override} />
       {isClear && <Banner tone="success" title={t('dose.clear')} />}
-      <OfflineBanner />
+      <StaleDataBanner />
       <Vaccine form={form} unknownGtin={unknownGtin} />
       {blocked && (
         <Button

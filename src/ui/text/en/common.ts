@@ -62,6 +62,8 @@ export const common = {
     notHere: 'Not on this phone',
     notHereText: 'It will load as soon as you are back online.',
     failed: 'This could not be loaded',
+    incomplete: 'This list may be incomplete',
+    staleRules: 'Rules and recalls may be out of date',
     failedText: 'Vialmark keeps trying. If it goes on, tell your administrator.',
     pending: 'Pending sync',
     pendingText: 'Safe on this phone. It uploads by itself when there is a connection.',

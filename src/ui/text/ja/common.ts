@@ -57,6 +57,8 @@ export const common = {
     notHere: 'この端末にはありません',
     notHereText: 'オンラインに戻ると読み込みます。',
     failed: '読み込めませんでした',
+    incomplete: '一覧の一部が欠けている可能性があります',
+    staleRules: 'ルールと回収情報が古い可能性があります',
     failedText: '自動で再試行します。続く場合は管理者に連絡してください。',
     pending: '同期待ち',
     pendingText: 'この端末に保存しました。通信でき次第、自動で同期します。',
