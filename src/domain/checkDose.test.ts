@@ -1,9 +1,9 @@
+import { SHIPPED } from '../../dev/fixtures/products';
 import {
   TWENTY_DAY_RULES,
   TWENTY_DAY_VACCINE,
   UNRULED_VACCINE,
 } from '../../test/support/testCatalog';
-import { SHIPPED } from '../../dev/fixtures/products';
 import { readBarcode } from './barcode';
 import { checkDose, sameDayDose, type DoseFacts } from './checkDose';
 import { handbookEntry, type HistoryEntry } from './history';
@@ -47,8 +47,11 @@ test('a dose that is too soon cannot be moved into the future', () => {
   expect(found({ history, date: '2027-05-30' })).toEqual(['block future-date']);
 });
 
-test('a dose can be given on the day of birth and not before', () => {
+test('a dose can be given on the day of birth', () => {
   expect(found({ date: '2027-01-15' })).toEqual([]);
+});
+
+test('a dose dated the day before birth is blocked', () => {
   expect(found({ date: '2027-01-14' })).toContain('block before-birth');
 });
 

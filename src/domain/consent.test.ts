@@ -14,6 +14,9 @@ function finds(typed: string, familyName: string, givenName: string): boolean {
 
 test('a patient is seen until the period ends', () => {
   expect(isSeen({ revokedAt: null, lastActivityAt: WEEK_AGO })).toBe(true);
+});
+
+test('a patient is not seen a moment later', () => {
   expect(isSeen({ revokedAt: null, lastActivityAt: WEEK_AGO - 1 })).toBe(false);
 });
 

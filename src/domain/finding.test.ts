@@ -21,8 +21,11 @@ test('no reason gets past a block', () => {
   expect(objection([EXPIRED], reasonFor(EXPIRED))).toBe('blocked');
 });
 
-test('a reason covers the warnings that it was given for, and no others', () => {
+test('a reason covers the warning that it was given for', () => {
   expect(objection([NO_RULE], reasonFor(NO_RULE))).toBeNull();
+});
+
+test('a reason covers no other warning', () => {
   expect(objection([NO_RULE, NOT_LOADED], reasonFor(NO_RULE))).toBe('needs-reason');
 });
 

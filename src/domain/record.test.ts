@@ -15,13 +15,19 @@ function member(fields: Partial<Member> = {}): Member {
   return { id: 'author', institutionId: 'sakura', role: 'staff', ...fields } as Member;
 }
 
-test('the author can edit for exactly seven days', () => {
+test('the author can edit for seven days', () => {
   expect(editBar(RECORD, member(), 7 * DAY_MS)).toBeNull();
+});
+
+test('the author cannot edit a moment later', () => {
   expect(editBar(RECORD, member(), 7 * DAY_MS + 1)).toBe('too-late');
 });
 
-test('an administrator can edit, and a colleague cannot', () => {
+test('an administrator can edit', () => {
   expect(editBar(RECORD, member({ id: 'other', role: 'admin' }), 0)).toBeNull();
+});
+
+test('a colleague cannot edit', () => {
   expect(editBar(RECORD, member({ id: 'other' }), 0)).toBe('not-author');
 });
 

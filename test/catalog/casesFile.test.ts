@@ -3,9 +3,9 @@ import { tryCases } from '../../functions/src/ops/catalog/cases';
 import { asDay } from '../../functions/src/ops/catalog/cells';
 import { readShippedCatalog, SHIPPED_FILES } from '../../functions/src/ops/catalog/shippedCatalog';
 import { OpsError } from '../../functions/src/ops/terminal';
+import { runOps } from '../support/runOps';
+import { scratchFile } from '../support/scratchFile';
 import { daysFrom } from './arbitraryDays';
-import { runOps } from './runOps';
-import { scratchFile } from './scratchFile';
 
 const { products, ruleSet } = readShippedCatalog();
 const HEADER = 'id,birth_date,sex,history,gtin,date,expected';

@@ -1,5 +1,5 @@
 import { conformanceReport } from '../../dev/conformance/report';
-import { SCRATCH_FOLDER, scratchFile } from './scratchFile';
+import { SCRATCH_FOLDER, scratchFile } from '../support/scratchFile';
 
 // A made-up antigen in the shape of CDC's files: two doses, or one from the age of 4.
 const association = '<association><antigen>Pox</antigen></association>';

@@ -1,7 +1,7 @@
 import { productProblems } from '../../functions/src/catalog/productProblems';
 import { readProductsFile } from '../../functions/src/ops/catalog/productsFile';
+import { scratchFile } from '../support/scratchFile';
 import { aProduct } from './builders';
-import { scratchFile } from './scratchFile';
 
 // GS1 keeps the prefix 952 for examples.
 const FILE = `id,name,name_ja,maker,antigens,routes,live,withdrawn,yj_code,gtins

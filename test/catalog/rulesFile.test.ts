@@ -3,8 +3,8 @@ import { ruleSetProblems } from '../../functions/src/catalog/ruleSetProblems';
 import { ruleSetChanges } from '../../functions/src/ops/catalog/changes';
 import { readRulesFile } from '../../functions/src/ops/catalog/rulesFile';
 import { asSpan } from '../../functions/src/ops/catalog/spanText';
+import { scratchFile } from '../support/scratchFile';
 import { aProduct, aRule, aRuleSet } from './builders';
-import { scratchFile } from './scratchFile';
 
 const FILE = `version: 2026.10
 effectiveFrom: 2026-10-01

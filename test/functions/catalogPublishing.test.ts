@@ -5,8 +5,8 @@ import { db } from '../../functions/src/firebase';
 import { readShippedCatalog, SHIPPED_FILES } from '../../functions/src/ops/catalog/shippedCatalog';
 import { ruleSetOn } from '../../src/domain/rules/ruleSet';
 import { aRule, aRuleSet } from '../catalog/builders';
-import { runOps } from '../catalog/runOps';
-import { scratchFile } from '../catalog/scratchFile';
+import { runOps } from '../support/runOps';
+import { scratchFile } from '../support/scratchFile';
 
 // The other tests share one catalog, so here the real module connects to a project of its own.
 jest.mock('../../functions/src/firebase', () => {

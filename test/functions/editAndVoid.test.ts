@@ -127,12 +127,16 @@ describe('an edit', () => {
     expect(await revisionsOf(record)).toHaveLength(1);
   });
 
-  test('of the date is checked against the other doses, and not against the record itself', async () => {
+  test('of the date is checked against the other doses', async () => {
     await createEarlierDose(ward.patient, { productId, date: daysAgo(23) });
     const record = await createRecord(ward, { productId });
-
     const tooSoon = { reason: 'blocked', findings: [{ kind: 'too-soon' }] };
     expect(await refusalOf(edit(record, { date: daysAgo(5) }))).toMatchObject(tooSoon);
+  });
+
+  test('of the date is not checked against the record itself', async () => {
+    await createEarlierDose(ward.patient, { productId, date: daysAgo(23) });
+    const record = await createRecord(ward, { productId });
     expect(await outcomeOf(edit(record, { date: daysAgo(1) }))).toBe('ok');
   });
 
@@ -180,14 +184,20 @@ describe('an edit', () => {
     ]);
   });
 
-  test('after a revocation can correct the pack, but not what needs the history', async () => {
+  test('after a revocation can correct the pack', async () => {
     const record = await createRecord(ward);
     await changeConsent({ revokedAt: Date.now() });
-
-    expect(await outcomeOf(edit(record, { date: daysAgo(1) }))).toBe('patient-not-seen');
-    expect(await outcomeOf(edit(record, { productId }))).toBe('patient-not-seen');
     expect(await outcomeOf(edit(record, { lot: 'B2' }))).toBe('ok');
   });
+
+  test.each([{ date: daysAgo(1) }, { productId }])(
+    'after a revocation cannot set %j, which needs the history',
+    async (changes) => {
+      const record = await createRecord(ward);
+      await changeConsent({ revokedAt: Date.now() });
+      expect(await outcomeOf(edit(record, changes))).toBe('patient-not-seen');
+    },
+  );
 });
 
 describe('a voided record', () => {

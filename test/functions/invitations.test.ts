@@ -1,6 +1,4 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { promisify } from 'node:util';
 import { signInAs, type Client } from '../../dev/fixtures/client';
 import {
   createAccount,
@@ -15,6 +13,7 @@ import { auth } from '../../functions/src/firebase';
 import type { Redemption } from '../../src/domain/account';
 import { aVisitor, callsUntilLimited, claimsOf, signInWith } from '../support/accounts';
 import { outcomeOf } from '../support/answers';
+import { runOps } from '../support/runOps';
 import { storedWhere } from '../support/server';
 
 let clinic: Clinic;
@@ -174,12 +173,10 @@ describe.each([
 });
 
 describe('npm run ops -- admin invite', () => {
-  function runInvite(email: string) {
-    return promisify(execFile)('npm', ['run', '--silent', 'ops', '--', 'admin', 'invite', email]);
-  }
+  const runInvite = (email: string) => runOps(['admin', 'invite', email]);
 
   test('prints a code whose holder can set up a new clinic', async () => {
-    const { stdout } = await runInvite(newAddress());
+    const { stdout } = runInvite(newAddress());
     const founder = await signInWith(await redeem(/example: (\S+)/.exec(stdout)?.[1] ?? ''));
     expect(await claimsOf(founder)).toMatchObject({ role: 'admin', institutionId: null });
 
@@ -193,11 +190,15 @@ describe('npm run ops -- admin invite', () => {
     expect(await claimsOf(founder)).toMatchObject(created);
   });
 
-  test('says so when the address has an account', async () => {
-    await expect(runInvite(clinic.nurse.email)).rejects.toThrow('already has an account');
+  test('says so when the address has an account', () => {
+    const { status, stderr } = runInvite(clinic.nurse.email);
+    expect(stderr).toContain('already has an account');
+    expect(status).toBe(1);
   });
 
-  test('says so when it is no address', async () => {
-    await expect(runInvite('Dr Sato')).rejects.toThrow('"Dr Sato" is not an e-mail address');
+  test('says so when it is no address', () => {
+    const { status, stderr } = runInvite('Dr Sato');
+    expect(stderr).toContain('"Dr Sato" is not an e-mail address');
+    expect(status).toBe(1);
   });
 });

@@ -82,9 +82,13 @@ describe.each([
     expect(await storedConsent()).toEqual(consent);
   });
 
-  test('the pack and the date are still checked', async () => {
+  test('the date is still checked', async () => {
     await changeConsent(ending);
     expect(await outcomeOf(save({ date: daysAgo(-2), keepReason }))).toBe('impossible-date');
+  });
+
+  test('the pack is still checked', async () => {
+    await changeConsent(ending);
     const { findings } = await save({ lot: await recallALot(), keepReason });
     expect(findings).toMatchObject([{ kind: 'recalled' }]);
   });

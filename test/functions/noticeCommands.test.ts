@@ -1,58 +1,65 @@
-import { spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { createRecord } from '../../dev/fixtures/visit';
 import { issueNotice, noticeIdOf, type NoticeDraft } from '../../functions/src/notices/issueNotice';
 import { usageOf } from '../../functions/src/notices/lotUsage';
+import { withdrawNotice } from '../../functions/src/notices/withdrawNotice';
 import { aLot, aNotice, createClinicWithDose, deliveriesOf } from '../support/notices';
+import { runOps } from '../support/runOps';
+import { scratchFile } from '../support/scratchFile';
 import { eventually, stored } from '../support/server';
 
-const folder = mkdtempSync(path.join(tmpdir(), 'notice-'));
-afterAll(() => rmSync(folder, { recursive: true }));
-
 function fileOf({ productId, ...fields }: NoticeDraft): string {
-  const file = path.join(folder, 'notice.json');
-  writeFileSync(file, JSON.stringify({ ...fields, product: productId }));
-  return file;
+  return scratchFile('notice.json', JSON.stringify({ ...fields, product: productId }));
 }
 
-function runNotice(args: string[], input = '') {
-  const command = ['--import', 'tsx', 'functions/src/ops/main.ts', 'notice', ...args];
-  return spawnSync(process.execPath, command, { input, encoding: 'utf8' });
-}
-
-test('the operator sees the expanded lots and the matches, and only a yes issues', async () => {
+test('the operator sees the expanded lots and the matches first', async () => {
   const stem = `${aLot()}Y`;
   const visit = await createClinicWithDose({ lot: `${stem}09` });
   await createRecord(visit, { lot: `${stem}10` });
   const draft = aNotice([`${stem}08`, `${stem}09`, `${stem}10`]);
   await eventually(async () => expect((await usageOf(draft))[0]?.lots).toHaveLength(2));
-  const file = fileOf(aNotice([`${stem}08〜${stem}10`]));
-  const id = noticeIdOf(draft);
 
-  const declined = runNotice(['issue', file], 'n\n');
-  expect(declined.stdout).toContain(`3 lots: ${draft.lots.join(', ')}`);
-  expect(declined.stdout).toContain('Matches 2 records at 1 clinic.');
-  expect(declined.status).toBe(1);
-  expect(await stored(`notices/${id}`)).toBeNull();
+  const { stdout } = runOps(['notice', 'issue', fileOf(aNotice([`${stem}08〜${stem}10`]))]);
 
-  expect(runNotice(['issue', file], 'y\n').stdout).toContain(`Issued ${id}`);
-  expect(await deliveriesOf({ id })).toMatchObject([{ institutionId: visit.clinic.id }]);
+  expect(stdout).toContain(`3 lots: ${draft.lots.join(', ')}`);
+  expect(stdout).toContain('Matches 2 records at 1 clinic.');
 });
 
-test('a withdrawn recall is listed as such, and its file does not quietly bring it back', async () => {
+test('a no issues nothing', async () => {
+  const draft = aNotice([aLot()]);
+
+  expect(runOps(['notice', 'issue', fileOf(draft)], 'n\n').status).toBe(1);
+  expect(await stored(`notices/${noticeIdOf(draft)}`)).toBeNull();
+});
+
+test('a yes issues the notice', async () => {
+  const { clinic, record } = await createClinicWithDose();
+  const draft = aNotice([record.lot]);
+  const id = noticeIdOf(draft);
+
+  expect(runOps(['notice', 'issue', fileOf(draft)], 'y\n').stdout).toContain(`Issued ${id}`);
+  expect(await deliveriesOf({ id })).toMatchObject([{ institutionId: clinic.id }]);
+});
+
+test('a withdrawn recall is listed as such', async () => {
+  const { id } = await issueNotice(aNotice([aLot()]));
+
+  expect(runOps(['notice', 'withdraw', id, '--yes']).status).toBe(0);
+  expect(runOps(['notice', 'list']).stdout).toContain(`${id}: withdrawn recall`);
+});
+
+test("a withdrawn recall's file does not quietly bring it back", async () => {
   const draft = aNotice([aLot()]);
   const { id } = await issueNotice(draft);
+  await withdrawNotice(id);
 
-  expect(runNotice(['withdraw', id, '--yes']).status).toBe(0);
-  expect(runNotice(['list']).stdout).toContain(`${id}: withdrawn recall`);
-  expect(runNotice(['issue', fileOf(draft), '--yes']).stderr).toContain('change its wording');
+  expect(runOps(['notice', 'issue', fileOf(draft), '--yes']).stderr).toContain(
+    'change its wording',
+  );
   expect(await stored(`recalledLots/${id}`)).toBeNull();
 });
 
 test('withdrawing an unknown notice says where to find the ids', () => {
-  const { status, stderr } = runNotice(['withdraw', 'no/such', '--yes']);
+  const { status, stderr } = runOps(['notice', 'withdraw', 'no/such', '--yes']);
   expect(stderr).toContain('"notice list" shows the ids');
   expect(status).toBe(1);
 });

@@ -108,17 +108,28 @@ describe('a notice that was read', () => {
     return { visit, notice, record: visit.record, deliveries: await deliveriesOf(notice) };
   }
 
-  test('is unread again when another record matches, but not when that event is repeated', async () => {
+  async function readNoticeWithLateRecord() {
     const { visit, notice, record } = await readNotice();
     const late = await createRecord(visit, { lot: record.lot });
     await eventually(async () =>
       expect(await usageOf(notice)).toMatchObject([{ lots: [{ records: 2 }] }]),
     );
-    expect(await deliveriesOf(notice)).toMatchObject([{ readAt: null }]);
+    return { visit, notice, late };
+  }
 
+  test('is unread again when another record matches', async () => {
+    const { notice } = await readNoticeWithLateRecord();
+
+    expect(await deliveriesOf(notice)).toMatchObject([{ readAt: null }]);
+  });
+
+  test("stays read when that record's event is repeated", async () => {
+    const { visit, notice, late } = await readNoticeWithLateRecord();
     await markRead(notice, visit.clinic);
     const deliveries = await deliveriesOf(notice);
+
     await followRecordChange(late.id, null, late);
+
     expect(await deliveriesOf(notice)).toEqual(deliveries);
     expect(await usageOf(notice)).toMatchObject([{ lots: [{ records: 2 }] }]);
   });

@@ -168,16 +168,23 @@ describe('with a passkey', () => {
     await expect(removeAs(await signInAs(clinic.admin))).rejects.toThrow('not-found');
   });
 
-  test('a password reset ends it, and a new one can be added', async () => {
-    // Auth counts in whole seconds.
-    await sleep(1_100);
-    await auth.updateUser(nurse.id, { password: PASSWORD });
-    await expect(present(await signChallenge())).rejects.toThrow('bad-passkey');
+  describe('after a password reset', () => {
+    beforeEach(async () => {
+      // Auth counts in whole seconds.
+      await sleep(1_100);
+      await auth.updateUser(nurse.id, { password: PASSWORD });
+      phone = await signInAs(nurse);
+    });
 
-    phone = await signInAs(nurse);
-    expect(await phone.call('listPasskeys', null)).toEqual([]);
-    await register(await makePasskey());
-    await expect(present(await signChallenge())).resolves.toHaveProperty('token');
+    test('it has ended', async () => {
+      await expect(present(await signChallenge())).rejects.toThrow('bad-passkey');
+      expect(await phone.call('listPasskeys', null)).toEqual([]);
+    });
+
+    test('a new one can be added', async () => {
+      await register(await makePasskey());
+      await expect(present(await signChallenge())).resolves.toHaveProperty('token');
+    });
   });
 
   test('it does not bring back a deleted account', async () => {

@@ -71,6 +71,9 @@ describe('the server runs the check itself', () => {
   test('and blocks a pack from the day after its expiry', async () => {
     const refusal = await refusalOf(save({ expiry: daysAgo(1) }));
     expect(refusal).toMatchObject({ reason: 'blocked', findings: [{ kind: 'expired' }] });
+  });
+
+  test('and takes a pack on its expiry day', async () => {
     expect(await outcomeOf(save({ expiry: ward.checkin.day }))).toBe('ok');
   });
 
@@ -217,14 +220,22 @@ test("one patient's check-in does not serve for another", async () => {
   expect(await outcomeOf(save({ patientId: patient.id }))).toBe('no-checkin');
 });
 
-test('only the active staff of the clinic save its doses', async () => {
-  const suspended = await signInAs(await createStaff(ward.clinic.id, { active: false }));
+test.each([
+  ['a caller who is signed out', () => Promise.resolve(openClient()), 'signed-out'],
+  ['a patient', async () => signInAs(await createAccount()), 'not-allowed'],
+  [
+    'suspended staff',
+    async () => signInAs(await createStaff(ward.clinic.id, { active: false })),
+    'suspended',
+  ],
+])('no dose is saved by %s', async (_who, caller, reason) => {
+  expect(await outcomeOf(save({}, await caller()))).toBe(reason);
+  expect(await storedRecords()).toEqual([]);
+});
+
+test("no dose is saved by another clinic's nurse", async () => {
   const { nurse: outsider } = await createClinic();
   const own = { staffId: outsider.id, createdBy: outsider.id };
-
-  expect(await outcomeOf(save({}, openClient()))).toBe('signed-out');
-  expect(await outcomeOf(save({}, await signInAs(await createAccount())))).toBe('not-allowed');
-  expect(await outcomeOf(save({}, suspended))).toBe('suspended');
   expect(await outcomeOf(save(own, await signInAs(outsider)))).toBe('no-checkin');
   expect(await storedRecords()).toEqual([]);
 });

@@ -2,6 +2,7 @@ import { doc, getDoc } from 'firebase/firestore';
 import { openClient, signInAs, type Client } from '../../dev/fixtures/client';
 import { createAccount, createClinic, createStaff, put } from '../../dev/fixtures/clinic';
 import type { InstitutionSetup } from '../../src/domain/institution';
+import { claimsOf } from '../support/accounts';
 import { atOnce, outcomeOf } from '../support/answers';
 import { stored, storedWhere } from '../support/server';
 
@@ -15,15 +16,13 @@ const SETUP: InstitutionSetup = {
 const newAdmin = async () => signInAs(await createStaff(null, { role: 'admin' }));
 const setUp = (client: Client, fields: object = {}) =>
   client.call('setUpInstitution', { ...SETUP, ...fields });
-const freshClaims = async ({ auth }: Client) =>
-  (await auth.currentUser?.getIdTokenResult(true))?.claims;
 
 describe('setup', () => {
   test('gives a new administrator an institution that they can open, with a reception code', async () => {
     const admin = await newAdmin();
     const { institutionId } = await setUp(admin);
 
-    expect(await freshClaims(admin)).toMatchObject({ institutionId, role: 'admin' });
+    expect(await claimsOf(admin)).toMatchObject({ institutionId, role: 'admin' });
     const institution = await getDoc(doc(admin.db, `institutions/${institutionId}`));
     expect(institution.data()).toMatchObject(SETUP);
     const tokens = await storedWhere('checkinTokens', 'institutionId', institutionId);
@@ -84,13 +83,13 @@ describe('claims', () => {
     const client = await signInAs(nurse);
     await put('staff', { ...nurse, role: 'admin' });
     await client.call('syncClaims', null);
-    expect(await freshClaims(client)).toMatchObject({ institutionId, role: 'admin' });
+    expect(await claimsOf(client)).toMatchObject({ institutionId, role: 'admin' });
   });
 
   test('are not given to an account without one', async () => {
     const client = await signInAs(await createAccount());
     expect(await outcomeOf(client.call('syncClaims', null))).toBe('not-allowed');
-    expect(await freshClaims(client)).not.toHaveProperty('role');
+    expect(await claimsOf(client)).not.toHaveProperty('role');
   });
 
   test('are not renewed for suspended staff', async () => {
@@ -106,5 +105,8 @@ test('the server tells the time to whoever is signed in', async () => {
 
   expect(told).toBeGreaterThanOrEqual(before);
   expect(told).toBeLessThanOrEqual(Date.now());
+});
+
+test('the server tells the time to nobody else', async () => {
   expect(await outcomeOf(openClient().call('serverTime', null))).toBe('signed-out');
 });

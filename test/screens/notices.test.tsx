@@ -6,9 +6,9 @@ import { createRecord, createVisit } from '../../dev/fixtures/visit';
 import { withdrawNotice } from '../../functions/src/notices/withdrawNotice';
 import { DAY_MS } from '../../src/domain/day';
 import { goBack, launchAs, scan, tap, text } from '../support/app';
-import { aLot, recall } from '../support/notices';
+import { aLot, createClinicWithDose, recall } from '../support/notices';
 import { storedWhere } from '../support/server';
-import { packOf, parentWithChild, waitingPatient } from '../support/stories';
+import { packOf, parentWithChild, startVaccination, waitingPatient } from '../support/stories';
 
 /** A clinic that gave a dose 200 days ago, whose lot is now recalled. */
 async function openRecall() {
@@ -68,20 +68,27 @@ test('a withdrawn notice says so', async () => {
   expect(await text(/^This notice was withdrawn/)).toBeOnTheScreen();
 });
 
-test('a safety notice loads without push, and blocks nothing', async () => {
+test('a notice loads without push', async () => {
+  const { clinic, record } = await createClinicWithDose();
+  await recall(PRODUCTS.hepatitisB, record.lot, 'safety');
+  const phone = headlessPhone();
+  phone.services.push.register = () => Promise.resolve(null);
+  await launchAs(clinic.nurse, phone);
+
+  await tap('Notices, 1 unread');
+
+  expect(await text('Made-up recall')).toBeOnTheScreen();
+});
+
+test('a safety notice blocks nothing', async () => {
   const lot = aLot();
   const visit = await waitingPatient();
   await createRecord(await createVisit(visit.clinic, { familyName: 'Ito' }), { lot });
   await recall(PRODUCTS.hepatitisB, lot, 'safety');
-  const phone = headlessPhone();
-  phone.services.push.register = () => Promise.resolve(null);
-  await launchAs(visit.clinic.nurse, phone);
+  await startVaccination(visit);
 
-  await tap('Notices, 1 unread');
-  expect(await text('Made-up recall')).toBeOnTheScreen();
-
-  await tap('Today', 'Mori Hana', 'Start vaccination');
   await scan(packOf(PRODUCTS.hepatitisB, lot));
+
   expect(await text('The rule check found nothing')).toBeOnTheScreen();
 });
 

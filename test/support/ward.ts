@@ -9,7 +9,7 @@ import { consentId, type Consent } from '../../src/domain/consent';
 import type { HistoryEntry } from '../../src/domain/history';
 import type { Recall } from '../../src/domain/notice';
 import type { RecordDraft, VaccinationRecord } from '../../src/domain/record';
-import { stored, storedWhere } from './server';
+import { recordsOf, stored } from './server';
 
 interface Ward extends Visit {
   nurse: Client;
@@ -53,7 +53,7 @@ export function storedConsent(): Promise<Consent | null> {
 }
 
 export function storedRecords(): Promise<VaccinationRecord[]> {
-  return storedWhere('records', 'patientId', ward.patient.id);
+  return recordsOf(ward);
 }
 
 export async function storedHistory(): Promise<HistoryEntry[]> {

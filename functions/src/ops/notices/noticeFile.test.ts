@@ -1,20 +1,13 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { PRODUCTS, SHIPPED } from '../../../../dev/fixtures/products';
+import { scratchFile } from '../../../../test/support/scratchFile';
 import { readNoticeFile } from './noticeFile';
 
 const { influenza, hib } = PRODUCTS;
 const WORDING = 'kind: recall\ntitle: Title\nbody: Body\naction: Action\n';
 const HEAD = `${WORDING}product: ${hib.id}\n`;
 
-const folder = mkdtempSync(path.join(tmpdir(), 'notice-'));
-afterAll(() => rmSync(folder, { recursive: true }));
-
 function draftsOf(content: string | Buffer) {
-  const file = path.join(folder, 'notice.yaml');
-  writeFileSync(file, content);
-  return readNoticeFile(file, SHIPPED.products);
+  return readNoticeFile(scratchFile('notice.yaml', content), SHIPPED.products);
 }
 
 test('the sample recall says that it is made up, and covers a lot of the seed', () => {
