@@ -15,6 +15,8 @@ const inNode = {
 module.exports = {
   testTimeout: 90_000,
   maxWorkers: 2,
+  // A worker's heap grows with each file. At 2 GB, freeing it takes longer than Jest waits at the end.
+  workerIdleMemoryLimit: '512MB',
   testSequencer: '<rootDir>/test/jest/sequencer.js',
   slowTestThreshold: 120,
   projects: [
