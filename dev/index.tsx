@@ -6,9 +6,12 @@ import { Platform } from 'react-native';
 import { App } from '../src/App';
 import { thisPhone } from '../src/data/device/phone';
 import { firebaseServices } from '../src/data/firebase/firebaseServices';
+import { readFirebaseSettings } from '../src/data/firebase/settings';
 import { openSession } from '../src/data/stores/session';
 import { Refusal } from '../src/domain/refusal';
+import { MissingSettingsScreen } from '../src/ui/screens/MissingSettingsScreen';
 import { createWording } from '../src/ui/text/wording';
+import { Themed } from '../src/ui/theme/Themed';
 import { DEV_PORTS, LOOPBACK, type EmulatorAddresses } from './emulators/addresses';
 import { connectPastRules, connectToEmulators } from './emulators/connect';
 import { PatientApp } from './patientApp/PatientApp';
@@ -30,6 +33,14 @@ async function start(): Promise<ReactNode> {
   const inBrowser = Platform.OS === 'web';
   const phone = inBrowser ? { ...thisPhone(), ...browserDevice.phone } : thisPhone();
   const wording = createWording(phone.language);
+  if (inBrowser && location.search === '?no-settings') {
+    return (
+      <Themed wording={wording}>
+        <MissingSettingsScreen missing={readFirebaseSettings().missing} />
+      </Themed>
+    );
+  }
+
   // Loaded late, because some of a phone's modules fail as soon as a browser imports them.
   const { device, views } = inBrowser
     ? { device: browserDevice.services, views: browserViews }

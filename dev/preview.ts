@@ -31,6 +31,7 @@ export function control(page: Page, name: string): Locator {
   const holdsText = controls.filter({ has: page.getByText(name, { exact: true }) });
   return holdsText
     .or(page.getByLabel(name, { exact: true }))
-    .filter({ visible: true })
+    .and(page.locator(':not([aria-hidden=true] *)'))
+.filter({ visible: true })
     .last();
 }

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import path from 'node:path';
 import type { Page } from 'playwright-core';
+import type { Named } from '../../src/domain/product';
 import { PASSWORD } from '../logins';
 import { ROOT } from '../prerequisites';
 import { control } from '../preview';
@@ -32,6 +33,14 @@ export class Guide {
 
   async see(text: string): Promise<void> {
     await this.page.getByText(text).filter({ visible: true }).first().waitFor();
+  }
+
+  async scrollTo(text: string): Promise<void> {
+    await this.page.getByText(text).filter({ visible: true }).last().scrollIntoViewIfNeeded();
+  }
+
+  nameOf({ name, nameJa }: Named): string {
+    return this.t('pattern.language') === 'ja' ? nameJa : name;
   }
 
   async signIn({ email }: { email: string }, password = PASSWORD): Promise<void> {

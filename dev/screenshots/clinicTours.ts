@@ -27,7 +27,10 @@ export async function vaccination(guide: Guide): Promise<void> {
   await guide.back();
   await guide.tap('Sample: Good');
   await guide.capture('form', t('dose.clear'));
-  await guide.tap(t('common.save'));
+  await guide.tap(t('site.right_arm'));
+  await guide.back();
+  await guide.capture('form-leave', t('leave.title'));
+  await guide.tap(t('common.goBack'), t('common.save'));
   await guide.capture('saved', t('ehr.send'));
   await guide.tap(t('saved.nextVaccine'), 'Sample: No camera');
   await guide.capture('scan-denied', t('scan.denied'));
@@ -65,43 +68,42 @@ export async function records(guide: Guide): Promise<void> {
   await guide.type(t('common.reason'), 'Saved for the wrong patient');
   await guide.capture('record-void', t('record.voidQuestion'));
   await guide.tap(t('record.voidConfirm'));
-  await guide.page.getByText(t('record.by.void', { name: 'Abe Yui' })).scrollIntoViewIfNeeded();
+  await guide.scrollTo(t('record.by.void', { name: 'Abe Yui' }));
   await guide.capture('record-changes', t('record.changes'));
   await guide.back();
+  await guide.type(t('records.search'), '01/02/2020');
+  await guide.capture('records-no-match', t('records.noMatch'));
+}
+
+export async function notices(guide: Guide): Promise<void> {
+  const { t } = guide;
+  await guide.signIn(LOGINS.nurse);
   await guide.tap(t('notices.title'));
   await guide.capture('notices', t('notices.unread'));
   await guide.tap(t('notices.unread'), 'Hara Itsuki');
   await guide.capture('notice-follow-up', t('followUp.openRecord'));
   await guide.tap(t('followUp.status.resolved'));
   await guide.capture('notice', t('followUp.progress', { done: 1, total: 3 }));
+  await guide.scrollTo(t('followUp.unseen'));
+  await guide.capture('notice-records', t('followUp.unseen'));
+  await guide.tap(t('notice.tell'));
+  await guide.capture('notice-tell', t('notice.tellQuestion'));
+  await guide.tap(t('common.goBack'), t('followUp.status.to_contact'), t('followUp.openRecord'));
+  await guide.capture('record-unseen', t('access.lapsed'));
 }
 
-async function saveInfluenzaDose(guide: Guide): Promise<void> {
-  const { t } = guide;
-  const influenza = PRODUCTS.influenza[t('pattern.language') === 'ja' ? 'nameJa' : 'name'];
-  await guide.tap(t('patient.start'), influenza, t('common.save'));
-}
-
-/** Two phones record the same dose, one of them offline. */
-export async function offline(guide: Guide, openAnother: () => Promise<Guide>): Promise<void> {
+export async function visitChanges(guide: Guide): Promise<void> {
   const { t } = guide;
   await guide.signIn(LOGINS.nurse);
-  await guide.tap('Ueda Fumiko');
-  await guide.see(t('history.source.patient'));
-  await guide.backstage('Flight mode');
-  await guide.capture('patient-offline', t('sync.offline'));
-  await saveInfluenzaDose(guide);
-  await guide.capture('saved-pending', t('sync.pendingText'));
-  await guide.tap(t('saved.backToToday'));
-  await guide.capture('today-offline', t('sync.waiting', { count: 1 }));
-
-  const colleague = await openAnother();
-  await colleague.signIn(LOGINS.admin);
-  await colleague.tap('Ueda Fumiko');
-  await saveInfluenzaDose(colleague);
-  await colleague.see(t('ehr.send'));
-
-  await guide.backstage('Flight mode');
-  await guide.tap(t('sync.needDecision', { count: 1 }));
-  await guide.capture('conflict', t('conflict.choose'));
+  await guide.tap('Ueda Fumiko', guide.nameOf(PRODUCTS.zoster));
+  await guide.capture('patient-set-aside', t('history.setAsideQuestion'));
+  await guide.tap(t('common.close'));
+  await guide.back();
+  await guide.tap('Kondo Ren', t('patient.cancel'));
+  await guide.capture('patient-cancel', t('patient.cancelQuestion'));
+  await guide.tap(t('patient.cancelConfirm'));
+  await guide.see(t('today.waitingLongest'));
+  await guide.tap('Kondo Ren');
+  await guide.scrollTo(t('history.source.clinic'));
+  await guide.capture('patient-history', t('patient.cancelled'));
 }

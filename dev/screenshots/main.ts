@@ -5,11 +5,26 @@ import { launchChromium, openPreview } from '../preview';
 import { onExit, runCommand } from '../processes';
 import { startPreview } from '../startExpo';
 import { firstDay, settings, signedOut } from './accountTours';
-import { consent, offline, records, vaccination } from './clinicTours';
+import { consent, notices, records, vaccination, visitChanges } from './clinicTours';
 import { Guide } from './Guide';
+import { offline } from './offlineTour';
+import { faultyCamera, noWayIn, refusingServer } from './troubleTours';
 
 // In this order, because they share one seeded clinic.
-const TOURS = [signedOut, firstDay, vaccination, records, consent, offline, settings];
+const TOURS = [
+  signedOut,
+  firstDay,
+  vaccination,
+  records,
+  notices,
+  consent,
+  visitChanges,
+  offline,
+  settings,
+  noWayIn,
+  faultyCamera,
+  refusingServer,
+];
 
 /** A time zone in which it is mid-morning now, so that the pictures show a clinic's hours. */
 function morningTimeZone(): string {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../src/ui/hooks/useClinic';
 import { Text } from '../../src/ui/primitives/Text';
@@ -11,6 +12,7 @@ import { samplePacks } from '../samplePacks';
 /** Stands in for the camera: a tap holds a sample pack in front of it. */
 export function SampleCamera({ onCode, onTrouble }: CameraProps): ReactNode {
   const packs = Object.entries(samplePacks(useToday()));
+  const { showBoundary } = useErrorBoundary();
   return (
     <View style={styles.view}>
       <View style={styles.packs}>
@@ -18,6 +20,8 @@ export function SampleCamera({ onCode, onTrouble }: CameraProps): ReactNode {
           <Sample key={name} name={name} onPress={() => onCode(code)} />
         ))}
         <Sample name="No camera" onPress={() => onTrouble('denied')} />
+        <Sample name="Broken" onPress={() => onTrouble('broken')} />
+        <Sample name="Crash" onPress={() => showBoundary(new Error('A sample crash'))} />
       </View>
     </View>
   );
@@ -46,7 +50,7 @@ const styles = StyleSheet.create({
   packs: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, width: 160 },
   sample: {
     width: 78,
-    height: 36,
+    height: 28,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.badge,
