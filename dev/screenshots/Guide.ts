@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import path from 'node:path';
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 import type { Named } from '../../src/domain/product';
 import { PASSWORD } from '../logins';
 import { ROOT } from '../prerequisites';
@@ -32,11 +32,11 @@ export class Guide {
   }
 
   async see(text: string): Promise<void> {
-    await this.page.getByText(text).filter({ visible: true }).first().waitFor();
+    await this.find(text).waitFor();
   }
 
-  async scrollTo(text: string): Promise<void> {
-    await this.page.getByText(text).filter({ visible: true }).last().scrollIntoViewIfNeeded();
+  private find(text: string): Locator {
+    return this.page.getByText(text).filter({ visible: true }).first();
   }
 
   nameOf({ name, nameJa }: Named): string {
@@ -57,12 +57,13 @@ export class Guide {
     await handle.dispatchEvent('click');
   }
 
-  /** Waits for a text, then captures the screen at both sizes, dark and light. */
+  /** Waits for a text, then captures the screen around it at both sizes, dark and light. */
   async capture(name: string, text: string): Promise<void> {
     await this.see(text);
     await this.page.mouse.move(0, 0);
     for (const size of SIZES) {
       await this.page.setViewportSize(size);
+      await this.find(text).scrollIntoViewIfNeeded();
       for (const colorScheme of ['light', 'dark'] as const) {
         await this.page.emulateMedia({ colorScheme });
         await this.page.waitForTimeout(350);

@@ -30,7 +30,7 @@ export async function vaccination(guide: Guide): Promise<void> {
   await guide.tap(t('site.right_arm'));
   await guide.back();
   await guide.capture('form-leave', t('leave.title'));
-  await guide.tap(t('common.goBack'), t('common.save'));
+  await guide.tap(t('leave.stay'), t('common.save'));
   await guide.capture('saved', t('ehr.send'));
   await guide.tap(t('saved.nextVaccine'), 'Sample: No camera');
   await guide.capture('scan-denied', t('scan.denied'));
@@ -68,8 +68,7 @@ export async function records(guide: Guide): Promise<void> {
   await guide.type(t('common.reason'), 'Saved for the wrong patient');
   await guide.capture('record-void', t('record.voidQuestion'));
   await guide.tap(t('record.voidConfirm'));
-  await guide.scrollTo(t('record.by.void', { name: 'Abe Yui' }));
-  await guide.capture('record-changes', t('record.changes'));
+  await guide.capture('record-changes', t('record.by.void', { name: 'Abe Yui' }));
   await guide.back();
   await guide.type(t('records.search'), '01/02/2020');
   await guide.capture('records-no-match', t('records.noMatch'));
@@ -84,7 +83,6 @@ export async function notices(guide: Guide): Promise<void> {
   await guide.capture('notice-follow-up', t('followUp.openRecord'));
   await guide.tap(t('followUp.status.resolved'));
   await guide.capture('notice', t('followUp.progress', { done: 1, total: 3 }));
-  await guide.scrollTo(t('followUp.unseen'));
   await guide.capture('notice-records', t('followUp.unseen'));
   await guide.tap(t('notice.tell'));
   await guide.capture('notice-tell', t('notice.tellQuestion'));
@@ -104,6 +102,5 @@ export async function visitChanges(guide: Guide): Promise<void> {
   await guide.tap(t('patient.cancelConfirm'));
   await guide.see(t('today.waitingLongest'));
   await guide.tap('Kondo Ren');
-  await guide.scrollTo(t('history.source.clinic'));
-  await guide.capture('patient-history', t('patient.cancelled'));
+  await guide.capture('patient-history', t('history.source.clinic'));
 }

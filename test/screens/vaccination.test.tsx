@@ -69,7 +69,7 @@ test('an edited form asks before it is left', async () => {
 
   await goBack();
   await text('Leave without saving?');
-  await tap('Go back');
+  await tap('Stay');
 
   expect(await find('Right arm')).toBeChecked();
 });

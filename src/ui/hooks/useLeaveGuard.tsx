@@ -35,6 +35,7 @@ export function useLeaveGuard(edited: boolean): LeaveGuard {
         icon={Trash}
         title={t('leave.title')}
         text={t('leave.text')}
+        cancelLabel={t('leave.stay')}
         confirmLabel={t('common.discard')}
         onConfirm={() => navigation.dispatch(held)}
         onClose={() => setHeld(null)}

@@ -16,6 +16,7 @@ interface Props {
   title: string;
   text: string;
   confirmLabel: string;
+  cancelLabel?: string;
   onConfirm: () => void;
   /** Called on either answer. */
   onClose: () => void;
@@ -38,7 +39,12 @@ export function ConfirmDialog(props: Props): ReactNode {
           <CentredWords title={title} text={text} />
           <Row>
             <Fill>
-              <Button compact kind="outlined" label={t('common.goBack')} onPress={onClose} />
+              <Button
+                compact
+                kind="outlined"
+                label={props.cancelLabel ?? t('common.goBack')}
+                onPress={onClose}
+              />
             </Fill>
             <Fill>
               <Button compact tone={tone} label={confirmLabel} onPress={confirm} />

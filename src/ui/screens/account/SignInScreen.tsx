@@ -72,14 +72,14 @@ export function SignInScreen({ navigation }: SignedOutProps<'SignIn'>): ReactNod
           label={t('account.forgot')}
           onPress={() => navigation.navigate('ResetPassword', { email: getValues('email') })}
         />
+        <Button
+          kind="text"
+          tone="neutral"
+          label={t('account.haveInvitation')}
+          onPress={() => navigation.navigate('Invitation')}
+        />
       </Column>
       <Fill />
-      <Button
-        kind="text"
-        tone="neutral"
-        label={t('account.haveInvitation')}
-        onPress={() => navigation.navigate('Invitation')}
-      />
     </Screen>
   );
 }

@@ -81,7 +81,7 @@ function EarlierDoseForm({ consent, entryId }: { consent: Consent; entryId?: str
       <ProductField
         productId={dose.productId}
         onChange={(picked) => setDose({ ...dose, productId: picked })}
-        error={submitted && !dose.productId ? t('invalid.required') : undefined}
+        error={submitted && !dose.productId ? t('products.title') : undefined}
       />
       <DateField
         label={t('field.date')}

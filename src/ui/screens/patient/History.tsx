@@ -16,7 +16,9 @@ import { dotted } from '../../text/format';
 export function History({ chart, checkin }: { chart: Chart; checkin: Checkin }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const newestFirst = [...chart.history].sort((a, b) => b.date.localeCompare(a.date));
+  const newestFirst = [...chart.history].sort(
+    (a, b) => b.date.localeCompare(a.date) || a.productId.localeCompare(b.productId),
+  );
   const add = {
     label: t('earlier.add'),
     onPress: () => navigation.navigate('EarlierDose', { checkin }),

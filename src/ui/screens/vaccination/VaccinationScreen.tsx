@@ -114,7 +114,7 @@ function Vaccine({ form, unknownGtin }: { form: DoseForm; unknownGtin?: string }
       <ProductField
         productId={productId}
         onChange={(picked) => form.change({ productId: picked })}
-        error={form.errors.productId && t('invalid.required')}
+        error={form.errors.productId && t('products.title')}
         note={
           unknownGtin && (
             <Banner

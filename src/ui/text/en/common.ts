@@ -31,6 +31,7 @@ export const common = {
   leave: {
     title: 'Leave without saving?',
     text: 'What you entered here will be lost.',
+    stay: 'Stay',
   },
   // Dates are date-fns patterns.
   pattern: {
@@ -46,14 +47,14 @@ export const common = {
     wordGap: ' ',
   },
   span: {
-    years_one: '{{count}} year',
-    years_other: '{{count}} years',
-    months_one: '{{count}} month',
-    months_other: '{{count}} months',
-    weeks_one: '{{count}} week',
-    weeks_other: '{{count}} weeks',
-    days_one: '{{count}} day',
-    days_other: '{{count}} days',
+    years_one: '{{count}}\u00a0year',
+    years_other: '{{count}}\u00a0years',
+    months_one: '{{count}}\u00a0month',
+    months_other: '{{count}}\u00a0months',
+    weeks_one: '{{count}}\u00a0week',
+    weeks_other: '{{count}}\u00a0weeks',
+    days_one: '{{count}}\u00a0day',
+    days_other: '{{count}}\u00a0days',
   },
   sync: {
     offline: 'You are offline',

@@ -6,7 +6,7 @@ export const records = {
     search: 'Patient, product, lot or date',
     byDate: 'Search by date',
     filter: 'EHR transfer',
-    yearFirst: 'Day and month could be either way round. Put the year first, as in 2027-01-31.',
+    yearFirst: 'Day and month could be either way round. Put the year first, as in 2027/1/31.',
     empty: 'No records yet',
     emptyText: 'Open a patient on Today and start a vaccination.',
     noMatch: 'No records match',
