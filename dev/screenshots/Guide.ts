@@ -11,6 +11,13 @@ const SIZES = [
   { width: 390, height: 844 },
 ];
 
+/** After a resize, a browser also scrolls views that only clip, such as a sheet's. A phone does not. */
+function unscrollClippedViews(): void {
+  for (const view of document.querySelectorAll('div')) {
+    if (getComputedStyle(view).overflowY === 'hidden') view.scrollTop = 0;
+  }
+}
+
 /** Walks through the app as a user does, and takes pictures on the way. */
 export class Guide {
   constructor(
@@ -67,6 +74,7 @@ export class Guide {
       for (const colorScheme of ['light', 'dark'] as const) {
         await this.page.emulateMedia({ colorScheme });
         await this.page.waitForTimeout(350);
+        await this.page.evaluate(unscrollClippedViews);
         await this.page.screenshot({
           path: path.join(
             ROOT,

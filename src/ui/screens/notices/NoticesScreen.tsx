@@ -14,7 +14,6 @@ import { Heading } from '../../primitives/Heading';
 import { ListCard } from '../../primitives/ListCard';
 import { ListScreen } from '../../primitives/ListScreen';
 import { Message } from '../../primitives/Message';
-import { dotted } from '../../text/format';
 import { Bell, Info, Megaphone, TriangleAlert } from '../../theme/icons';
 
 const ICONS = { recall: Megaphone, safety: TriangleAlert, info: Info };
@@ -58,7 +57,7 @@ function NoticeCard({ delivery }: { delivery: NoticeDelivery }): ReactNode {
       icon={ICONS[kind]}
       tone={tone}
       title={delivery.title}
-      detail={dotted(format.product(delivery.productId), format.moment(delivery.issuedAt))}
+      detail={`${format.product(delivery.productId)}\n${format.moment(delivery.issuedAt)}`}
       marks={
         <>
           <Badge tone={tone} label={t(`notice.kind.${kind}`)} />
