@@ -30,7 +30,7 @@ export function SampleCamera({ onCode, onTrouble }: CameraProps): ReactNode {
 function Sample({ name, onPress }: { name: string; onPress: () => void }): ReactNode {
   return (
     <Touchable aria-label={`Sample: ${name}`} onPress={onPress} style={styles.sample}>
-      <Text kind="badge" style={styles.name}>
+      <Text kind="badge" allowFontScaling={false} style={styles.name}>
         {name}
       </Text>
     </Touchable>

@@ -1,6 +1,6 @@
 import { act, configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Dimensions, View } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { headlessPhone, type HeadlessPhone } from '../../dev/fixtures/headlessPhone';
 import { PASSWORD } from '../../dev/logins';
@@ -18,6 +18,13 @@ configure({ asyncUtilTimeout: 30_000 });
 beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
+
+export function setTextSize(fontScale: number): void {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
+
+// React Native's test phone has its text at double size.
+beforeEach(() => setTextSize(1));
 
 function TestCamera(props: CameraProps): ReactNode {
   return <View testID="camera" {...props} />;

@@ -5,7 +5,7 @@ import { useStaff, useToday } from '../hooks/useClinic';
 import type { DoseForm } from '../hooks/useDoseForm';
 import { useFormat } from '../hooks/useFormat';
 import { ChoiceChips } from '../primitives/Chips';
-import { Fill, Row } from '../primitives/layout';
+import { Pair } from '../primitives/layout';
 import { Section } from '../primitives/Section';
 import { SelectField } from '../primitives/SelectField';
 import { TextField } from '../primitives/TextField';
@@ -21,26 +21,22 @@ export function DoseFields({ form }: { form: DoseForm }): ReactNode {
   if (!product) return null;
   return (
     <Section title={t('dose.thisDose')}>
-      <Row top>
-        <Fill>
-          <TextField
-            label={t('field.doseNumber')}
-            value={String(values.doseNumber)}
-            onChangeText={(doseNumber) => change({ doseNumber })}
-            error={errors.doseNumber && t('invalid.doseNumber')}
-            keyboardType="number-pad"
-            selectTextOnFocus
-          />
-        </Fill>
-        <Fill>
-          <DateField
-            label={t('field.date')}
-            value={values.date}
-            latest={today}
-            onChange={(date) => change({ date })}
-          />
-        </Fill>
-      </Row>
+      <Pair>
+        <TextField
+          label={t('field.doseNumber')}
+          value={String(values.doseNumber)}
+          onChangeText={(doseNumber) => change({ doseNumber })}
+          error={errors.doseNumber && t('invalid.doseNumber')}
+          keyboardType="number-pad"
+          selectTextOnFocus
+        />
+        <DateField
+          label={t('field.date')}
+          value={values.date}
+          latest={today}
+          onChange={(date) => change({ date })}
+        />
+      </Pair>
       <ChoiceChips
         label={t('field.site')}
         options={sitesFor(values.route)}
@@ -48,26 +44,22 @@ export function DoseFields({ form }: { form: DoseForm }): ReactNode {
         value={values.site}
         onChange={(site) => change({ site })}
       />
-      <Row top>
-        <Fill>
-          <SelectField
-            label={t('field.route')}
-            options={product.routes}
-            labelOf={(route) => t(`route.${route}`)}
-            value={values.route}
-            onChange={(route) => change({ route })}
-          />
-        </Fill>
-        <Fill>
-          <SelectField
-            label={t('field.staffId')}
-            options={staff.map(({ id }) => id)}
-            labelOf={format.staff}
-            value={values.staffId}
-            onChange={(staffId) => change({ staffId })}
-          />
-        </Fill>
-      </Row>
+      <Pair>
+        <SelectField
+          label={t('field.route')}
+          options={product.routes}
+          labelOf={(route) => t(`route.${route}`)}
+          value={values.route}
+          onChange={(route) => change({ route })}
+        />
+        <SelectField
+          label={t('field.staffId')}
+          options={staff.map(({ id }) => id)}
+          labelOf={format.staff}
+          value={values.staffId}
+          onChange={(staffId) => change({ staffId })}
+        />
+      </Pair>
     </Section>
   );
 }

@@ -4,7 +4,7 @@ import { uniqueBy } from '../../domain/uniqueBy';
 import type { DoseForm } from '../hooks/useDoseForm';
 import { useLatestDoses } from '../hooks/useRecords';
 import { ChoiceChips } from '../primitives/Chips';
-import { Fill, Row } from '../primitives/layout';
+import { Pair } from '../primitives/layout';
 import { LATIN_KEYBOARD, TextField } from '../primitives/TextField';
 import { DateField } from './DateField';
 
@@ -29,27 +29,23 @@ export function PackFields({ form }: { form: DoseForm }): ReactNode {
           }
         />
       )}
-      <Row top>
-        <Fill>
-          <TextField
-            label={t('field.lot')}
-            value={values.lot}
-            onChangeText={(lot) => change({ lot })}
-            error={errors.lot && t('invalid.lot')}
-            keyboardType={LATIN_KEYBOARD}
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
-        </Fill>
-        <Fill>
-          <DateField
-            label={t('field.expiry')}
-            value={values.expiry}
-            onChange={(expiry) => change({ expiry })}
-            error={errors.expiry && t('invalid.date')}
-          />
-        </Fill>
-      </Row>
+      <Pair>
+        <TextField
+          label={t('field.lot')}
+          value={values.lot}
+          onChangeText={(lot) => change({ lot })}
+          error={errors.lot && t('invalid.lot')}
+          keyboardType={LATIN_KEYBOARD}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <DateField
+          label={t('field.expiry')}
+          value={values.expiry}
+          onChange={(expiry) => change({ expiry })}
+          error={errors.expiry && t('invalid.date')}
+        />
+      </Pair>
     </>
   );
 }

@@ -27,7 +27,7 @@ export function Wordmark(): ReactNode {
           strokeLinejoin="round"
         />
       </Svg>
-      <Text role="heading" kind="wordmark">
+      <Text role="heading" kind="wordmark" allowFontScaling={false}>
         {t('app.name')}
       </Text>
       <Text tone="neutral" centred>

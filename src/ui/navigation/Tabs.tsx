@@ -4,21 +4,24 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadDeliveries } from '../hooks/useNotices';
 import { useOpenTappedPush, useTellOfOverruledChanges } from '../hooks/useOutsideEvents';
+import { Text } from '../primitives/Text';
 import { NoticesScreen } from '../screens/notices/NoticesScreen';
 import { RecordsScreen } from '../screens/records/RecordsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { Bell, CalendarCheck, ClipboardList, Settings, type Icon } from '../theme/icons';
-import { space, typeScale } from '../theme/scales';
+import { LABEL_GROWTH, space, typeScale } from '../theme/scales';
 import { usePalette } from '../theme/usePalette';
 import type { TabRoutes } from './routes';
 
 const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
 
 const BAR_HEIGHT = 62;
+const BADGE_HEIGHT = 18;
 
 function tab(title: string, TabIcon: Icon): BottomTabNavigationOptions {
   return {
@@ -32,6 +35,7 @@ export function Tabs(): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const unread = useUnreadDeliveries().length;
   useOpenTappedPush();
   useTellOfOverruledChanges();
@@ -40,8 +44,18 @@ export function Tabs(): ReactNode {
     headerShown: false,
     tabBarInactiveTintColor: palette.faintText,
     tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: typeScale.caption,
-    tabBarBadgeStyle: { color: palette.onSolid, fontWeight: typeScale.badge.fontWeight },
+    tabBarLabel: ({ color, children }) => (
+      <Text kind="caption" numberOfLines={1} maxFontSizeMultiplier={LABEL_GROWTH} style={{ color }}>
+        {children}
+      </Text>
+    ),
+    tabBarBadgeStyle: {
+      color: palette.onSolid,
+      fontWeight: typeScale.badge.fontWeight,
+      // The badge's circle has a fixed size, so its number must not grow.
+      fontSize: typeScale.badge.fontSize / fontScale,
+      lineHeight: BADGE_HEIGHT / fontScale,
+    },
     tabBarStyle: {
       height: BAR_HEIGHT + insets.bottom,
       paddingTop: space.xs,

@@ -4,6 +4,7 @@ import { Button as PaperButton } from 'react-native-paper';
 import type { Icon } from '../theme/icons';
 import type { Tone } from '../theme/palettes';
 import { LABEL_GROWTH, radius, TOUCH, typeScale } from '../theme/scales';
+import { useLargeText } from '../theme/useLargeText';
 import { usePalette } from '../theme/usePalette';
 
 interface Props {
@@ -19,7 +20,9 @@ interface Props {
 }
 
 export function Button(props: Props): ReactNode {
-  const { label, kind = 'contained', tone, icon: Icon, busy = false } = props;
+  const { label, kind = 'contained', tone, busy = false } = props;
+  // A label cannot wrap, so with large text it gets the icon's room too.
+  const Icon = useLargeText() ? undefined : props.icon;
   const palette = usePalette();
   const { ink } = palette[tone ?? 'accent'];
   const textColors = { contained: palette.onSolid, outlined: tone ? ink : palette.text, text: ink };

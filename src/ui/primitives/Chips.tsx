@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { radius, space, TOUCH } from '../theme/scales';
+import { useLargeText } from '../theme/useLargeText';
 import { usePalette } from '../theme/usePalette';
 import { Labelled } from './Labelled';
 import { Wrap } from './layout';
@@ -36,11 +37,12 @@ function Chips<T extends string>(props: Props<T> & { style?: ViewStyle }): React
 
 /** One of a few values, in a form. */
 export function ChoiceChips<T extends string>(props: Props<T>): ReactNode {
+  const width = useLargeText() ? styles.whole : styles.half;
   return (
     <Labelled label={props.label}>
       <View role="radiogroup" aria-label={props.label}>
         <Wrap>
-          <Chips {...props} style={styles.half} />
+          <Chips {...props} style={width} />
         </Wrap>
       </View>
     </Labelled>
@@ -76,6 +78,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
   },
   half: { flexBasis: '40%', flexGrow: 1, maxWidth: '50%', borderRadius: radius.control },
+  whole: { flexBasis: '100%', borderRadius: radius.control },
   filters: { marginHorizontal: -space.gutter },
   filterRow: { gap: space.s, paddingHorizontal: space.gutter },
 });

@@ -8,7 +8,7 @@ import { usePalette } from '../theme/usePalette';
 import { Button } from './Button';
 import { CentredWords } from './CentredWords';
 import { IconTile } from './IconTile';
-import { Fill, Row } from './layout';
+import { Pair } from './layout';
 
 interface Props {
   icon: Icon;
@@ -37,19 +37,15 @@ export function ConfirmDialog(props: Props): ReactNode {
         <ScrollView contentContainerStyle={styles.content}>
           <IconTile icon={icon} tone={tone} size="dialog" />
           <CentredWords title={title} text={text} />
-          <Row>
-            <Fill>
-              <Button
-                compact
-                kind="outlined"
-                label={props.cancelLabel ?? t('common.goBack')}
-                onPress={onClose}
-              />
-            </Fill>
-            <Fill>
-              <Button compact tone={tone} label={confirmLabel} onPress={confirm} />
-            </Fill>
-          </Row>
+          <Pair>
+            <Button
+              compact
+              kind="outlined"
+              label={props.cancelLabel ?? t('common.goBack')}
+              onPress={onClose}
+            />
+            <Button compact tone={tone} label={confirmLabel} onPress={confirm} />
+          </Pair>
         </ScrollView>
       </Dialog>
     </Portal>

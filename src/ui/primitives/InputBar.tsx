@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import type { Icon } from '../theme/icons';
-import { radius, space, TOUCH, typeScale } from '../theme/scales';
+import { LABEL_GROWTH, radius, space, TOUCH, typeScale } from '../theme/scales';
 import { usePalette } from '../theme/usePalette';
 
 interface Props extends TextInputProps {
@@ -22,6 +22,7 @@ export function InputBar({ icon: Icon, label, children, ...input }: Props): Reac
         placeholder={label}
         placeholderTextColor={palette.faintText}
         selectionColor={palette.accent.ink}
+        maxFontSizeMultiplier={LABEL_GROWTH}
         autoCapitalize="none"
         autoCorrect={false}
         style={[styles.input, { color: palette.text }]}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChevronRight, type Icon } from '../theme/icons';
 import type { Tone } from '../theme/palettes';
 import { space } from '../theme/scales';
+import { useLargeText } from '../theme/useLargeText';
 import { usePalette } from '../theme/usePalette';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
@@ -26,10 +27,11 @@ interface Props {
 export function ListCard(props: Props): ReactNode {
   const { icon, tone = 'accent', title, detail, marks, end, onPress } = props;
   const { faintText } = usePalette();
+  const largeText = useLargeText();
   return (
     <Card onPress={onPress} tone={props.tinted ? tone : undefined} style={styles.card}>
       <Row>
-        <IconTile icon={icon} tone={tone} />
+        {!largeText && <IconTile icon={icon} tone={tone} />}
         <Fill>
           <Text kind="row">{title}</Text>
           {detail !== undefined && (

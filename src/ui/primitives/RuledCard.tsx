@@ -2,9 +2,10 @@ import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChevronRight } from '../theme/icons';
 import { space, TOUCH } from '../theme/scales';
+import { useLargeText } from '../theme/useLargeText';
 import { usePalette } from '../theme/usePalette';
 import { Card } from './Card';
-import { Fill } from './layout';
+import { Fill, Wrap } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -33,6 +34,8 @@ interface RowProps {
 
 export function RuledRow({ title, detail, end, struckOut, onPress }: RowProps): ReactNode {
   const { faintText } = usePalette();
+  const stacked = useLargeText();
+  const chevron = onPress && <ChevronRight color={faintText} size={20} />;
   const content = (
     <>
       <Fill>
@@ -44,8 +47,9 @@ export function RuledRow({ title, detail, end, struckOut, onPress }: RowProps): 
             {detail}
           </Text>
         )}
+        {stacked && <Wrap>{end}</Wrap>}
       </Fill>
-      {end ?? (onPress && <ChevronRight color={faintText} size={20} />)}
+      {stacked ? chevron : (end ?? chevron)}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -57,12 +61,13 @@ export function RuledRow({ title, detail, end, struckOut, onPress }: RowProps): 
 }
 
 export function FactRow({ label, value }: { label: string; value: string }): ReactNode {
+  const stacked = useLargeText();
   return (
-    <View accessible style={styles.row}>
-      <Text tone="neutral" style={styles.label}>
+    <View accessible style={stacked ? styles.stack : styles.row}>
+      <Text tone="neutral" style={!stacked && styles.label}>
         {label}
       </Text>
-      <Text kind="strong" style={styles.value}>
+      <Text kind="strong" style={!stacked && styles.value}>
         {value}
       </Text>
     </View>
@@ -78,6 +83,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH,
     paddingVertical: space.m,
   },
+  stack: { paddingVertical: space.m },
   struckOut: { textDecorationLine: 'line-through' },
   label: { maxWidth: '50%' },
   value: { flex: 1, textAlign: 'right' },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import type { Tone } from '../theme/palettes';
-import { typeScale } from '../theme/scales';
+import { TEXT_GROWTH, typeScale } from '../theme/scales';
 import { usePalette } from '../theme/usePalette';
 
 interface Props extends TextProps {
@@ -14,5 +14,11 @@ export function Text({ kind = 'body', tone, centred, style, ...props }: Props): 
   const palette = usePalette();
   const color = tone ? palette[tone].ink : palette.text;
   const textAlign = centred ? 'center' : undefined;
-  return <NativeText {...props} style={[typeScale[kind], { color, textAlign }, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={TEXT_GROWTH}
+      {...props}
+      style={[typeScale[kind], { color, textAlign }, style]}
+    />
+  );
 }

@@ -7,6 +7,9 @@ export const radius = { badge: 8, control: 12, card: 16, dialog: 20, sheet: 24, 
 /** The least height and width of anything that can be tapped. */
 export const TOUCH = 48;
 
+/** Text follows the system's size up to the double that WCAG asks for. */
+export const TEXT_GROWTH = 2;
+
 /** Labels that cannot wrap stop growing with the system's text size here. */
 export const LABEL_GROWTH = 1.4;
 

@@ -7,6 +7,7 @@ import { useMember } from '../../hooks/useClinic';
 import { useFormat } from '../../hooks/useFormat';
 import { useLatestDoses } from '../../hooks/useRecords';
 import { Card } from '../../primitives/Card';
+import { Pair } from '../../primitives/layout';
 import { Text } from '../../primitives/Text';
 import type { Tone } from '../../theme/palettes';
 import { space } from '../../theme/scales';
@@ -25,7 +26,7 @@ export function DosePair({
   const ourRecord = useLatestDoses().find(({ id }) => id === existing.id);
   const by = ourRecord ? format.staff(ourRecord.staffId) : t(`history.source.${source}`);
   return (
-    <View style={styles.pair}>
+    <Pair>
       <DoseCard
         title={t('conflict.onPhone')}
         tone="warning"
@@ -33,7 +34,7 @@ export function DosePair({
         by={format.staff(unsent.staffId)}
       />
       <DoseCard title={t('conflict.recorded')} tone="accent" dose={existing} by={by} />
-    </View>
+    </Pair>
   );
 }
 
@@ -71,6 +72,5 @@ function DoseCard({ title, tone, dose, by }: CardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: space.m },
-  card: { flex: 1, gap: space.m, padding: 14 },
+  card: { flexGrow: 1, gap: space.m, padding: 14 },
 });

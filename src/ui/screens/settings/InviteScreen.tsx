@@ -19,6 +19,7 @@ import { Message } from '../../primitives/Message';
 import { Screen } from '../../primitives/Screen';
 import { Text } from '../../primitives/Text';
 import { Mail, Share2, UserPlus } from '../../theme/icons';
+import { LABEL_GROWTH } from '../../theme/scales';
 
 export function InviteScreen(): ReactNode {
   const [invitation, setInvitation] = useState<Invitation | null>(null);
@@ -91,7 +92,13 @@ function InvitationCode({
         text={t('invite.readyText', facts)}
       >
         <Card tone="accent">
-          <Text kind="heading" tone="accent" centred selectable>
+          <Text
+            kind="heading"
+            tone="accent"
+            centred
+            selectable
+            maxFontSizeMultiplier={LABEL_GROWTH}
+          >
             {code}
           </Text>
         </Card>

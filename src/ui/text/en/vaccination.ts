@@ -83,7 +83,7 @@ export const vaccination = {
     title: 'Vaccination',
     vaccine: 'Vaccine',
     thisDose: 'This dose',
-    pack: 'Lot {{lot}} · expires\u00a0{{expiry}}',
+    pack: 'Lot {{lot}} · expires {{expiry}}',
     number: 'Dose {{number}}',
     ofProduct: '{{product}}, dose\u00a0{{number}}',
     recentLots: 'Recent lots',
