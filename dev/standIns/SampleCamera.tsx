@@ -40,17 +40,17 @@ function Sample({ name, onPress }: { name: string; onPress: () => void }): React
 const styles = StyleSheet.create({
   view: {
     position: 'absolute',
-    top: 26,
+    top: 16,
     right: 0,
     bottom: 54,
     left: 0,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  packs: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, width: 160 },
+  packs: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, width: 144 },
   sample: {
-    width: 78,
-    height: 28,
+    width: 70,
+    height: 25,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.badge,

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useApp } from '../../hooks/useApp';
 import { Button } from '../../primitives/Button';
@@ -13,6 +13,9 @@ import { DARK, FIXED } from '../../theme/palettes';
 import { LABEL_GROWTH, radius, space, TOUCH } from '../../theme/scales';
 import type { CameraTrouble } from '../../views/views';
 
+/** Leaves the first of today's lots in view on a small phone. */
+const SHARE_OF_HEIGHT = 0.36;
+
 interface Props {
   /** The camera runs only while the screen is in view. */
   active: boolean;
@@ -22,6 +25,7 @@ interface Props {
 export function Viewfinder({ active, onCode }: Props): ReactNode {
   const { t } = useTranslation();
   const { phone, views } = useApp();
+  const height = useWindowDimensions().height * SHARE_OF_HEIGHT;
   const [torch, setTorch] = useState(false);
   const [trouble, setTrouble] = useState<CameraTrouble | null>(null);
   const [inSettings, setInSettings] = useState(false);
@@ -59,7 +63,7 @@ export function Viewfinder({ active, onCode }: Props): ReactNode {
     );
   }
   return (
-    <View style={styles.viewfinder}>
+    <View style={[styles.viewfinder, { height }]}>
       {active && <views.Camera torch={torch} onCode={onCode} onTrouble={setTrouble} />}
       <View style={styles.guide}>
         <View style={styles.frame} />
@@ -83,7 +87,6 @@ export function Viewfinder({ active, onCode }: Props): ReactNode {
 const styles = StyleSheet.create({
   trouble: { padding: 0 },
   viewfinder: {
-    aspectRatio: 1.15,
     borderRadius: radius.card,
     overflow: 'hidden',
     backgroundColor: FIXED.viewfinder,
@@ -97,7 +100,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   frame: {
-    height: '76%',
+    flex: 1,
     aspectRatio: 1,
     borderWidth: 2,
     borderStyle: 'dashed',
