@@ -24,10 +24,7 @@ export function useConsent(patientId: string): Consent | null | undefined {
 
 export function useLookAlikeIds(): Set<string> {
   const consents = useStore(useClinic().consents);
-  return useMemo(
-    () => lookAlikeIds(Object.values(consents).filter((consent) => consent !== null)),
-    [consents],
-  );
+  return useMemo(() => lookAlikeIds(consents), [consents]);
 }
 
 export interface Chart {
