@@ -1,6 +1,14 @@
-import { act, configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import type { ReactNode } from 'react';
-import { Dimensions, View } from 'react-native';
+import { Dimensions, View, type ViewProps } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { headlessPhone, type HeadlessPhone } from '../../dev/fixtures/headlessPhone';
 import { PASSWORD } from '../../dev/logins';
@@ -70,8 +78,17 @@ export function gone(content: string | RegExp): Promise<void> {
   return waitFor(() => expect(screen.queryAllByText(content)).toHaveLength(0));
 }
 
+function isTab({ props }: Element): boolean {
+  return (props as ViewProps).accessibilityState?.selected !== undefined;
+}
+
 export async function tap(...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await userEvent.press(await find(name));
+  for (const name of names) {
+    const control = await find(name);
+    // A simulated press takes real time. On a busy machine it becomes a long one, which a tab ignores.
+    if (isTab(control)) fireEvent.press(control);
+    else await userEvent.press(control);
+  }
 }
 
 export async function fill(label: string, value: string): Promise<void> {
