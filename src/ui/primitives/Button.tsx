@@ -38,7 +38,10 @@ export function Button(props: Props): ReactNode {
       textColor={textColors[kind]}
       accessibilityLabel={label}
       maxFontSizeMultiplier={LABEL_GROWTH}
-      style={{ borderRadius: props.pill ? radius.round : radius.control }}
+      style={[
+        { borderRadius: props.pill ? radius.round : radius.control },
+        kind === 'contained' && styles.asHighAsOutlined,
+      ]}
       contentStyle={styles.content}
       labelStyle={styles.label}
     >
@@ -48,6 +51,7 @@ export function Button(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  asHighAsOutlined: { borderWidth: 1 },
   content: { minHeight: TOUCH, minWidth: TOUCH },
   label: { ...typeScale.strong, letterSpacing: 0, fontFamily: 'System' },
 });

@@ -94,13 +94,14 @@ const styles = StyleSheet.create({
   guide: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'flex-end',
+    justifyContent: 'center',
     gap: space.m,
     padding: space.l,
     pointerEvents: 'none',
   },
   frame: {
     flex: 1,
+    maxHeight: 200,
     aspectRatio: 1,
     borderWidth: 2,
     borderStyle: 'dashed',
