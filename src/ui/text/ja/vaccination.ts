@@ -29,7 +29,7 @@ export const vaccination = {
     title: 'ワクチンの読み取り',
     point: '包装のバーコードに向けてください',
     torch: 'ライト',
-    hardware: 'Bluetoothスキャナーも使えます',
+    hardware: 'Bluetoothスキャナーも可',
     manually: '手入力する',
     usedToday: '本日使用したロット',
     denied: 'カメラが許可されていません',
