@@ -32,6 +32,6 @@ export function control(page: Page, name: string): Locator {
   return holdsText
     .or(page.getByLabel(name, { exact: true }))
     .and(page.locator(':not([aria-hidden=true] *)'))
-.filter({ visible: true })
+    .filter({ visible: true })
     .last();
 }
