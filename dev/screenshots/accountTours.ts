@@ -55,7 +55,11 @@ export async function settings(guide: Guide): Promise<void> {
   await guide.back();
   await guide.tap(t('ehrLink.title'));
   await guide.capture('ehr-link', t('ehrLink.keyStored'));
+  await guide.type(t('ehrLink.endpoint'), 'ehr.example');
+  await guide.tap(t('common.save'));
+  await guide.capture('ehr-link-errors', t('invalid.endpoint'));
   await guide.back();
+  await guide.tap(t('common.discard'));
   await guide.tap(t('staff.title'));
   await guide.capture('staff', 'Goto Miki');
   await guide.tap('Sato Kenji', t('role.staff'), t('common.save'));

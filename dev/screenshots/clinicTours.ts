@@ -104,3 +104,16 @@ export async function visitChanges(guide: Guide): Promise<void> {
   await guide.tap('Kondo Ren');
   await guide.capture('patient-history', t('history.source.clinic'));
 }
+
+export async function withdrawal(guide: Guide): Promise<void> {
+  const { t } = guide;
+  // The Admin SDK reads the emulators' addresses as it loads.
+  const { db } = await import('../../functions/src/firebase');
+  const { withdrawNotice } = await import('../../functions/src/notices/withdrawNotice');
+  for (const { id } of await db.collection('notices').listDocuments()) await withdrawNotice(id);
+
+  await guide.signIn(LOGINS.nurse);
+  await guide.tap(t('notices.title'), t('notice.withdrawn'));
+  await guide.see(t('followUp.title'));
+  await guide.capture('notice-withdrawn', t('notice.withdrawn'));
+}

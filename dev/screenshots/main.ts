@@ -5,7 +5,7 @@ import { launchChromium, openPreview } from '../preview';
 import { onExit, runCommand } from '../processes';
 import { startPreview } from '../startExpo';
 import { firstDay, settings, signedOut } from './accountTours';
-import { consent, notices, records, vaccination, visitChanges } from './clinicTours';
+import { consent, notices, records, vaccination, visitChanges, withdrawal } from './clinicTours';
 import { Guide } from './Guide';
 import { offline } from './offlineTour';
 import { faultyCamera, noWayIn, refusingServer } from './troubleTours';
@@ -21,6 +21,7 @@ const TOURS = [
   visitChanges,
   offline,
   settings,
+  withdrawal,
   noWayIn,
   faultyCamera,
   refusingServer,

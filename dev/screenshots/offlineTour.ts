@@ -7,7 +7,7 @@ async function saveInfluenzaDose(guide: Guide): Promise<void> {
   await guide.tap(t('patient.start'), guide.nameOf(PRODUCTS.influenza), t('common.save'));
 }
 
-/** Two phones record the same dose, one of them offline. */
+/** Two phones record the same dose while offline. */
 export async function offline(guide: Guide, openAnother: () => Promise<Guide>): Promise<void> {
   const { t } = guide;
   await guide.signIn(LOGINS.nurse);
@@ -19,10 +19,16 @@ export async function offline(guide: Guide, openAnother: () => Promise<Guide>): 
   await guide.capture('saved-pending', t('sync.pendingText'));
   await guide.tap(t('saved.backToToday'));
   await guide.capture('today-offline', t('sync.waiting', { count: 1 }));
+  await guide.tap('Nishimura Kazuko');
+  await guide.capture('patient-not-loaded', t('patient.notLoadedText'));
+  await guide.back();
   await guide.tap(t('records.title'));
   await guide.capture('records-offline', t('records.latestOnly'));
   await guide.tap(t('notices.title'));
   await guide.capture('notices-offline', t('notices.detail'));
+  await guide.tap(t('notices.unread'));
+  await guide.capture('notice-offline', t('sync.notHere'));
+  await guide.back();
   await guide.tap(t('settings.title'));
   await guide.capture('settings-nurse', t('passkeys.detail'));
   await guide.tap(t('account.signOut'));
@@ -35,10 +41,21 @@ export async function offline(guide: Guide, openAnother: () => Promise<Guide>): 
   const colleague = await openAnother();
   await colleague.signIn(LOGINS.admin);
   await colleague.tap('Ueda Fumiko');
+  await colleague.see(t('history.source.patient'));
+  await colleague.backstage('Flight mode');
   await saveInfluenzaDose(colleague);
-  await colleague.see(t('ehr.send'));
 
   await guide.backstage('Flight mode');
-  await guide.tap(t('sync.needDecision', { count: 1 }));
-  await guide.capture('conflict', t('conflict.choose'));
+  await guide.page
+    .getByText(t('sync.waiting', { count: 1 }))
+    .first()
+    .waitFor({ state: 'detached' });
+  await colleague.backstage('Flight mode');
+  await colleague.capture('saved-refused', t('saved.refused'));
+  await colleague.tap(t('sync.resolve'));
+  await colleague.capture('conflict', t('conflict.choose'));
+  await colleague.tap(t('conflict.keep'));
+  await colleague.capture('conflict-keep', t('conflict.keepQuestion'));
+  await colleague.tap(t('common.close'), t('conflict.discard'));
+  await colleague.capture('conflict-discard', t('conflict.discardQuestion'));
 }
